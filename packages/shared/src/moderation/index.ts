@@ -1,0 +1,3 @@
+import type { ActionDefinitions } from '../contract/definition';
+
+export const moderationActions = {} satisfies ActionDefinitions;
