@@ -1,0 +1,2 @@
+export { discoverHomeCity } from './homeCity';
+export { discover } from './nearby';

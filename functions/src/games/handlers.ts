@@ -1,0 +1,3 @@
+export { explainGame } from './explanation';
+export { logGame } from './logging';
+export { confirmGame, disputeGame, mergeGames, withdrawGame } from './responses';

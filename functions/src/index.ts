@@ -1,0 +1,12 @@
+export { resumeAccountDeletions } from './account/deletion';
+export { api } from './api/callable';
+export { expirePendingGames } from './games/expiry';
+export { sendGameReminders } from './games/reminders';
+export { settleConfirmedGame } from './games/settlementTrigger';
+export { deliverNewMail, retryUndeliveredMail } from './mail/outbox';
+export * from './moderation/functions';
+export { avatar } from './players/avatars';
+export { finishPastRuns } from './runs/lifecycle';
+export * from './signals/functions';
+export * from './tournaments/functions';
+export { links } from './web/router';

@@ -1,0 +1,98 @@
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@jabstep/shared';
+import { chunk } from 'es-toolkit';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import * as logger from 'firebase-functions/logger';
+import { getCollection, scanQuery } from '../platform/firestore';
+import { defineJob } from '../platform/schedule';
+import { mailFrom, smtpUrl } from '../platform/settings';
+import { runTransaction } from '../platform/transaction';
+import { createSmtpMailer } from './mailer';
+import { renderMail, type MailContent } from './template';
+
+const FIRST_RETRY_DELAY_MS = 2 * MINUTE_MS;
+const MAIL_RETENTION_MS = 2 * DAY_MS;
+const MAX_SMTP_CONNECTIONS = 10;
+
+interface Recipient {
+  uid: string;
+  email: string;
+}
+
+interface OutboxMail extends Recipient {
+  id: string;
+  content: MailContent;
+  attemptCount: number;
+  nextAttemptAt: Date;
+  expiresAt: Date;
+}
+
+export const mailOutbox = getCollection<OutboxMail>('mailOutbox');
+
+export function buildOutboxMail(recipient: Recipient, content: MailContent, now: Date): OutboxMail {
+  return {
+    ...recipient,
+    id: mailOutbox.doc().id,
+    content,
+    attemptCount: 0,
+    nextAttemptAt: now,
+    expiresAt: addMilliseconds(now, MAIL_RETENTION_MS),
+  };
+}
+
+/** A trigger sends the mail, so an unreachable SMTP server never delays or fails an action. */
+export async function enqueueMail(
+  recipient: Recipient,
+  content: MailContent,
+  now: Date,
+): Promise<void> {
+  const mail = buildOutboxMail(recipient, content, now);
+  await mailOutbox.doc(mail.id).set(mail);
+}
+
+/** Schedules the next attempt first, which keeps a concurrent delivery from sending a copy. */
+function leaseMail(mailId: string, now: Date): Promise<OutboxMail | undefined> {
+  return runTransaction(async (transaction) => {
+    const mail = await transaction.get(mailOutbox.doc(mailId));
+    if (!mail || (mail.attemptCount > 0 && mail.nextAttemptAt > now)) return undefined;
+    transaction.update(mailOutbox.doc(mailId), {
+      attemptCount: mail.attemptCount + 1,
+      nextAttemptAt: addMilliseconds(now, FIRST_RETRY_DELAY_MS * 2 ** mail.attemptCount),
+    });
+    return mail;
+  });
+}
+
+async function attemptDelivery(mailId: string, now: Date): Promise<void> {
+  const mail = await leaseMail(mailId, now);
+  if (!mail) return;
+  try {
+    await createSmtpMailer(smtpUrl.value(), mailFrom.value()).send(
+      renderMail(mail.email, mail.content),
+    );
+  } catch (error) {
+    logger.warn(
+      `SMTP delivery failed for mailId=${mailId}, attemptCount=${mail.attemptCount + 1}`,
+      error,
+    );
+    return;
+  }
+  await mailOutbox.doc(mailId).delete();
+}
+
+export const deliverNewMail = onDocumentCreated(
+  { document: 'mailOutbox/{mailId}', secrets: [smtpUrl] },
+  ({ params }) => attemptDelivery(params.mailId, new Date()),
+);
+
+export const retryUndeliveredMail = defineJob(
+  { schedule: 'every 5 minutes', secrets: [smtpUrl] },
+  async (now) => {
+    for await (const snapshots of scanQuery(
+      mailOutbox.where('nextAttemptAt', '<=', now).orderBy('nextAttemptAt'),
+    )) {
+      for (const batch of chunk(snapshots, MAX_SMTP_CONNECTIONS)) {
+        await Promise.all(batch.map(({ id }) => attemptDelivery(id, now)));
+      }
+    }
+  },
+);

@@ -1,0 +1,3 @@
+export { getHome } from './home';
+export { listMatchups, previewGame } from './matchups';
+export { getRankings } from './rankings';

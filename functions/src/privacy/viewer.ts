@@ -1,0 +1,31 @@
+import type { Player } from '@jabstep/shared';
+import { getCollection, readDocument } from '../platform/firestore';
+import type { Transaction } from '../platform/transaction';
+import { players } from '../players/store';
+
+/**
+ * Per player, everyone whom they block or are blocked by. Server-only, because a player must not
+ * learn who blocked them. It lets the visibility policy run on one read.
+ */
+export const blockLists = getCollection<{ id: string; playerIds: string[] }>('blockLists');
+
+/** A player with everything that the visibility policy needs to know about them. */
+export interface Viewer extends Player {
+  blockedIds: ReadonlySet<string>;
+}
+
+export async function loadViewer(playerId: string): Promise<Viewer | undefined> {
+  const [player, blockList] = await Promise.all([
+    readDocument(players.doc(playerId)),
+    readDocument(blockLists.doc(playerId)),
+  ]);
+  return player && { ...player, blockedIds: new Set(blockList?.playerIds) };
+}
+
+/** Re-reads a viewer under lock, for writes that must not race a block or a suspension. */
+export async function lockViewer(transaction: Transaction, playerId: string): Promise<Viewer> {
+  await transaction.prefetch([players.doc(playerId), blockLists.doc(playerId)]);
+  const player = await transaction.getExisting(players.doc(playerId));
+  const blockList = await transaction.get(blockLists.doc(playerId));
+  return { ...player, blockedIds: new Set(blockList?.playerIds) };
+}

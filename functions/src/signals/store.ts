@@ -1,0 +1,4 @@
+import type { Signal } from '@jabstep/shared';
+import { getCollection } from '../platform/firestore';
+
+export const signals = getCollection<Signal>('signals');
