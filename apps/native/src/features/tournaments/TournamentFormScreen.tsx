@@ -1,0 +1,3 @@
+export function TournamentFormScreen() {
+  return null;
+}

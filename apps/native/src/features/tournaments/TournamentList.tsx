@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TournamentList({ header }: { groupId: string; header: ReactNode }) {
+  return header;
+}
