@@ -1,0 +1,3 @@
+import type { ReleaseSettings } from './settings';
+
+export async function buildConsole(_settings: ReleaseSettings): Promise<void> {}
