@@ -20,6 +20,14 @@ service cloud.firestore {
         || get(/databases/$(database)/documents/groups/$(groupId)).data.visibility == 'open';
     }
 
+    // A moderator needs no player, but a suspended player cannot moderate.
+    function isModerator() {
+      return request.auth != null
+        && exists(/databases/$(database)/documents/moderators/$(request.auth.uid))
+        && (!exists(/databases/$(database)/documents/players/$(request.auth.uid))
+          || isActivePlayer());
+    }
+
     match /players/{uid} {
       allow get: if isOwner(uid);
 
@@ -38,6 +46,23 @@ service cloud.firestore {
       allow read: if request.auth != null && request.auth.uid in resource.data.playerIds;
       allow list: if isOwner(resource.data.opponentId);
       allow list: if isOwner(resource.data.reporterId);
+      allow list: if resource.data.status == 'disputed' && isModerator();
+    }
+
+    match /moderators/{uid} {
+      allow get: if isOwner(uid);
+    }
+
+    match /reports/{reportId} {
+      allow read: if isModerator();
+    }
+
+    match /holdReviews/{playerId} {
+      allow read: if isModerator();
+    }
+
+    match /signals/{signalId} {
+      allow read: if isModerator();
     }
 
     match /runHeadcounts/{runId} {

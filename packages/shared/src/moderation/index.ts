@@ -1,3 +1,4 @@
-import type { ActionDefinitions } from '../contract/definition';
-
-export const moderationActions = {} satisfies ActionDefinitions;
+export * from '../signals';
+export * from './actions';
+export * from './model';
+export * from './views';
