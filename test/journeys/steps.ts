@@ -26,3 +26,20 @@ export async function pickOpponent(page, opponent) {
   await fillFields(page, { 'Search players': opponent.name });
   await tapControls(page, new RegExp(`^${opponent.name},`));
 }
+
+export function signOut(page) {
+  return tapControls(page, 'Me', 'Settings', /^Sign out, /, 'Sign out');
+}
+
+/** In a browser, AsyncStorage is backed by localStorage. */
+export function readPhoneStorage(page) {
+  return page.evaluate(() => Object.entries(localStorage).join());
+}
+
+/** Journeys share one database, so each takes a city name and a position that no other uses. */
+export function createEmptyCity() {
+  return {
+    homeCity: `City ${randomInt(1e9)}`,
+    location: { lat: randomInt(-50, 30), lng: randomInt(-170, 170) },
+  };
+}

@@ -13,7 +13,7 @@ export const sendVerificationMail: Handler<'sendVerificationMail'> = async (
   const user = await findUser({ uid: account.uid });
   if (!user?.email || user.emailVerified) return;
   await enqueueMail(
-    { uid: user.uid, email: user.email },
+    { mentionedIds: [user.uid], email: user.email },
     {
       subject: 'Verify your e-mail',
       paragraphs: [
@@ -36,7 +36,7 @@ export const requestPasswordReset: Handler<'requestPasswordReset'> = async ({ em
   const user = await findUser({ email });
   if (!user) return;
   await enqueueMail(
-    { uid: user.uid, email },
+    { mentionedIds: [user.uid], email },
     {
       subject: 'Reset your password',
       paragraphs: [

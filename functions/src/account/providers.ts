@@ -26,7 +26,7 @@ const loginAccountData: AccountDataProvider = {
 
   async deleteData(uid) {
     if (await findUser({ uid })) await adminAuth.deleteUser(uid);
-    await deleteQueryResults(mailOutbox.where('uid', '==', uid));
+    await deleteQueryResults(mailOutbox.where('mentionedIds', 'array-contains', uid));
   },
 };
 

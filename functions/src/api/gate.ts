@@ -62,7 +62,7 @@ async function authorize(
   return { now, viewer };
 }
 
-/** Checks sign-in, input, rate limit, suspension and role, then runs the action's handler. */
+/** Checks sign-in, suspension, role, rate limit and input, then runs the action's handler. */
 export async function executeAction(
   request: unknown,
   { account, ipAddress }: Caller,
@@ -74,7 +74,6 @@ export async function executeAction(
   const isPublic = definition.access === 'public';
   if (!isPublic && !account) throw new Refusal('unauthenticated');
 
-  const input = parseInput(definition, request.input ?? {});
   const [isWithinLimit, context] = await Promise.all([
     consumeRateLimit(
       [account?.uid ?? ipAddress, actionName],
@@ -84,6 +83,7 @@ export async function executeAction(
     account && !isPublic ? authorize(definition, account, now) : { now },
   ]);
   if (!isWithinLimit) throw new Refusal('rate_limited');
+  const input = parseInput(definition, request.input ?? {});
 
   // TypeScript cannot correlate the handler with its input and context through a union of names.
   const handler = HANDLERS[actionName] as (input: unknown, context: unknown) => Promise<unknown>;

@@ -56,7 +56,7 @@ function sendReminder(playerId: string, now: Date): Promise<void> {
     const unsubscribeToken = state?.unsubscribeToken ?? randomUUID();
     transaction.set(reminderStates.doc(playerId), { lastSentAt: now, unsubscribeToken });
     const mail = buildOutboxMail(
-      { uid: playerId, email: user.email },
+      { email: user.email, mentionedIds: [playerId, ...reportersById.keys()] },
       {
         subject: `${formatCount(waitingGames.length, 'game is', 'games are')} waiting for you`,
         paragraphs: [

@@ -13,12 +13,13 @@ const FIRST_RETRY_DELAY_MS = 2 * MINUTE_MS;
 const MAIL_RETENTION_MS = 2 * DAY_MS;
 const MAX_SMTP_CONNECTIONS = 10;
 
-interface Recipient {
-  uid: string;
+interface Envelope {
+  /** The recipient and every player whom the mail names. Deleting any of them discards the mail. */
+  mentionedIds: string[];
   email: string;
 }
 
-interface OutboxMail extends Recipient {
+interface OutboxMail extends Envelope {
   id: string;
   content: MailContent;
   attemptCount: number;
@@ -28,9 +29,9 @@ interface OutboxMail extends Recipient {
 
 export const mailOutbox = getCollection<OutboxMail>('mailOutbox');
 
-export function buildOutboxMail(recipient: Recipient, content: MailContent, now: Date): OutboxMail {
+export function buildOutboxMail(envelope: Envelope, content: MailContent, now: Date): OutboxMail {
   return {
-    ...recipient,
+    ...envelope,
     id: mailOutbox.doc().id,
     content,
     attemptCount: 0,
@@ -41,11 +42,11 @@ export function buildOutboxMail(recipient: Recipient, content: MailContent, now:
 
 /** A trigger sends the mail, so an unreachable SMTP server never delays or fails an action. */
 export async function enqueueMail(
-  recipient: Recipient,
+  envelope: Envelope,
   content: MailContent,
   now: Date,
 ): Promise<void> {
-  const mail = buildOutboxMail(recipient, content, now);
+  const mail = buildOutboxMail(envelope, content, now);
   await mailOutbox.doc(mail.id).set(mail);
 }
 

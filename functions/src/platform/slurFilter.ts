@@ -18,13 +18,21 @@ const SLUR_ENTRIES = new Set([
   'tranny',
 ]);
 
+// Real names that begin with a listed word.
+const ALLOWED_NAMES = ['fagan', 'fagen', 'fager', 'fagundes', 'dykeman', 'kikelomo'];
+
 const loadMatcher = once(async () => {
   const { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } =
     await import('obscenity');
   const slurs = new DataSet<{ originalWord: string }>()
     .addAll(englishDataset)
     .removePhrasesIf((phrase) => !SLUR_ENTRIES.has(phrase.metadata?.originalWord ?? ''));
-  return new RegExpMatcher({ ...slurs.build(), ...englishRecommendedTransformers });
+  const { blacklistedTerms, whitelistedTerms = [] } = slurs.build();
+  return new RegExpMatcher({
+    ...englishRecommendedTransformers,
+    blacklistedTerms,
+    whitelistedTerms: [...whitelistedTerms, ...ALLOWED_NAMES],
+  });
 });
 
 export async function assertNoSlurs(field: string, text: string): Promise<void> {

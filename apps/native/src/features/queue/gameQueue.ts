@@ -91,9 +91,10 @@ export class GameQueue {
     this.isFlushing = true;
     clearTimeout(this.retryTimer);
     try {
-      for (let item = this.findNextItem(); item; item = this.findNextItem())
+      for (let item = this.findNextItem(); item; item = this.findNextItem()) {
         await this.sendItem(item);
-      this.failureCount = 0;
+        this.failureCount = 0;
+      }
     } catch {
       this.failureCount += 1;
       if (this.isRunning)
