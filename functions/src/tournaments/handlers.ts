@@ -1,1 +1,4 @@
-export {};
+export * from './lifecycle';
+export * from './matches';
+export * from './views';
+export { withdrawFromTournament } from './withdrawal';

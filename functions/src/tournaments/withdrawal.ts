@@ -1,6 +1,40 @@
-/** Withdraws the player from the unfinished tournaments of `groupId`, or of all groups if it is `null`. */
+import { withdrawTournamentEntry } from '@jabstep/shared';
+import type { Handler } from '../api/context';
+import { groups, lockGroupAsAdmin } from '../groups/store';
+import { deleteQueryResults, readDocument, readQuery } from '../platform/firestore';
+import { runTransaction } from '../platform/transaction';
+import { changeAsMember, commitTournament, lockTournament } from './changes';
+import { queryPlayerTournaments, tournaments } from './store';
+
+export const withdrawFromTournament: Handler<'withdrawFromTournament'> = (input, context) =>
+  changeAsMember(input.tournamentId, context, async (tournament, transaction) => {
+    const callerId = context.viewer.id;
+    const playerId = input.playerId ?? callerId;
+    if (playerId !== callerId) await lockGroupAsAdmin(transaction, tournament.groupId, callerId);
+    withdrawTournamentEntry(tournament, playerId);
+  });
+
+/**
+ * Withdraws the player from the unfinished tournaments of `groupId`, or of all groups if it is
+ * `null`. If the group was deleted with its last member, its tournaments are deleted too.
+ */
 export async function withdrawFromTournaments(
-  _playerId: string,
-  _groupId: string | null,
-  _now: Date,
-): Promise<void> {}
+  playerId: string,
+  groupId: string | null,
+  now: Date,
+): Promise<void> {
+  const unfinishedTournaments = await readQuery(
+    queryPlayerTournaments(playerId).where('status', 'in', ['draft', 'active']),
+  );
+  for (const candidate of unfinishedTournaments) {
+    if (groupId && candidate.groupId !== groupId) continue;
+    await runTransaction(async (transaction) => {
+      const tournament = await lockTournament(transaction, candidate.id);
+      if (!tournament) return;
+      withdrawTournamentEntry(tournament, playerId);
+      await commitTournament(transaction, tournament, { now });
+    });
+  }
+  if (groupId && !(await readDocument(groups.doc(groupId))))
+    await deleteQueryResults(tournaments.where('groupId', '==', groupId));
+}

@@ -64,10 +64,12 @@ export const REFUSAL_MESSAGES = {
   ladder_only: 'That only applies to a ladder.',
   ladder_out_of_reach: 'You can challenge players up to 3 places above you.',
   ladder_busy: 'One of you already has an open challenge.',
+  challenger_only: 'Only the player who made a challenge can withdraw it.',
   match_closed: 'That match is not open.',
   match_player_mismatch: 'That match is between other players.',
   slot_conflict: 'A player already has a match at that time.',
-  slot_order: 'A match has to start after the matches that feed it have ended.',
+  slot_order: 'A match has to come after the matches that feed it, and before the one it feeds.',
+  slot_after_lapse: 'That challenge lapses before then. Pick an earlier time.',
 
   case_closed: 'This case has already been decided.',
   case_not_found: 'That case does not exist.',
