@@ -10,7 +10,7 @@ import {
   type ReviewedGame,
   type ReviewedReport,
 } from '@jabstep/shared';
-import { omit, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { getLedgerReference, ledger } from '../games/ledger';
 import { readDocumentsById } from '../platform/firestore';
 import { players } from '../players/store';
@@ -39,8 +39,8 @@ export async function loadGameConverter(games: Game[]): Promise<(game: Game) => 
     readDocumentsById(ledger, games.filter((game) => game.settledAt).map(getReversalId)),
   ]);
   return (game) => ({
-    // A court reveals where someone plays, and no ruling depends on it.
-    ...serializeDates(omit(game, ['courtId'])),
+    ...serializeDates(game),
+    courtId: null,
     reporter: getLabel(game.reporterId),
     opponent: getLabel(game.opponentId),
     isReversed: reversalsById.has(getReversalId(game)),

@@ -39,6 +39,9 @@ export const moderatorNoteSchema = object({
   ),
 });
 export const courtEditSchema = addCourtSchema.concat(moderatorNoteSchema);
+export const courtMergeSchema = moderatorNoteSchema.shape({
+  keptCourtId: idField.required('Pick the court to keep.'),
+});
 
 const playerDecisionSchema = moderatorNoteSchema.shape({ playerId: idField });
 const pageSchema = object({ cursor: cursorField });
@@ -118,7 +121,7 @@ export const moderationActions = {
     declareResult<PageInfo & { courts: CourtSummary[] }>(),
   ),
   updateCourt: defineDecision(courtEditSchema.shape({ courtId: idField })),
-  mergeCourt: defineDecision(moderatorNoteSchema.shape({ courtId: idField, keptCourtId: idField })),
+  mergeCourt: defineDecision(courtMergeSchema.shape({ courtId: idField })),
   removeCourt: defineDecision(moderatorNoteSchema.shape({ courtId: idField })),
 
   listAuditLog: defineQuery(

@@ -24,7 +24,9 @@ export type PlayerSummary = Serialized<Pick<Player, (typeof PLAYER_SUMMARY_FIELD
 
 export type PlayerLabel = Pick<Player, 'id' | 'displayName'>;
 
-export interface ReviewedGame extends Serialized<Omit<Game, 'courtId'>> {
+export interface ReviewedGame extends Serialized<Game> {
+  /** Withheld: a court reveals where someone plays, and no ruling depends on it. */
+  courtId: null;
   reporter: PlayerLabel;
   opponent: PlayerLabel;
   isReversed: boolean;

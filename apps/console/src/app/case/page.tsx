@@ -1,0 +1,7 @@
+import { CaseScreen } from '../../features/cases/CaseScreen';
+
+export const metadata = { title: 'Case' };
+
+export default function CasePage() {
+  return <CaseScreen />;
+}

@@ -1,0 +1,7 @@
+import { QueueScreen } from '../../features/queues/QueueScreen';
+
+export const metadata = { title: 'Holds' };
+
+export default function HoldsPage() {
+  return <QueueScreen kind="hold" />;
+}

@@ -1,0 +1,5 @@
+import { NotFound } from '../ui/EmptyState';
+
+export default function NotFoundPage() {
+  return <NotFound />;
+}

@@ -1,0 +1,7 @@
+import { QueueScreen } from '../../features/queues/QueueScreen';
+
+export const metadata = { title: 'Signals' };
+
+export default function SignalsPage() {
+  return <QueueScreen kind="signal" />;
+}
