@@ -1,4 +1,4 @@
-import { createAccount, createPlayers, logGame } from './actions';
+import { createAccount, createGroup, createPlayers, logGame } from './actions';
 import { randomUUID } from 'node:crypto';
 import { setModeratorRole } from '../../functions/src/moderation/moderators';
 import { database, overwritePlayer, readCollection } from './database';
@@ -26,6 +26,17 @@ export async function createDispute() {
 export async function fileReport(reporter, target, options = {}) {
   const input = { playerId: target.id, reason: 'harassment', ...options };
   return (await reporter.call('reportPlayer', input)).id;
+}
+
+/** Posts a message in a new group with `readers`. Returns the fields that a report of it needs. */
+export async function postMessage(author, readers, text) {
+  const groupId = await createGroup(author, readers);
+  const { id: messageId } = await author.call('sendMessage', {
+    groupId,
+    clientId: randomUUID(),
+    text,
+  });
+  return { groupId, messageId };
 }
 
 export async function upholdNewReport(moderator, reporter, target, options = {}) {

@@ -82,10 +82,14 @@ const CASE_READERS: Record<CaseKind, (caseId: string) => Promise<StoredCase | nu
   signal: readSignalCase,
 };
 
-async function readLatestDecision(subjectId: string) {
-  const entries = await readQuery(
-    auditLog.where('subjectId', '==', subjectId).orderBy('createdAt', 'desc').limit(1),
-  );
+async function readLatestDecision(kind: CaseKind, caseId: string) {
+  const subjectEntries = auditLog.where('subjectId', '==', caseId);
+  // A hold's subject is the player, who is also the subject of unrelated decisions.
+  const closingEntries =
+    kind === 'hold'
+      ? subjectEntries.where('action', 'in', ['hold_lifted', 'player_suspended'])
+      : subjectEntries;
+  const entries = await readQuery(closingEntries.orderBy('createdAt', 'desc').limit(1));
   const [decision] = await loadAuditLogItems(entries);
   return decision ?? null;
 }
@@ -96,7 +100,7 @@ export const getCase: Handler<'getCase'> = async ({ kind, caseId }, { moderatorI
   const { evidence, isOpen, playerIds } = storedCase;
   const [parties, decision] = await Promise.all([
     Promise.all(playerIds.slice(0, MAX_PARTY_RECORDS).map(readConductRecord)),
-    isOpen ? null : readLatestDecision(caseId),
+    isOpen ? null : readLatestDecision(kind, caseId),
   ]);
   return { evidence, isOpen, hasConflict: playerIds.includes(moderatorId), parties, decision };
 };

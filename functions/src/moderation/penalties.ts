@@ -1,4 +1,4 @@
-import { CREDIBILITY_HOLD_THRESHOLD } from '@jabstep/shared';
+import { addMilliseconds, CREDIBILITY_HOLD_THRESHOLD } from '@jabstep/shared';
 import { postLedgerEntry } from '../games/ledger';
 import type { Transaction } from '../platform/transaction';
 import { players, savePlayer } from '../players/store';
@@ -35,5 +35,6 @@ export async function applyPenalty(
   if (credibility >= CREDIBILITY_HOLD_THRESHOLD || heldAt || status === 'deleted') return;
   await savePlayer(transaction, playerId, { heldAt: now });
   await syncHoldReview(transaction, playerId);
-  await addRuling(transaction, { playerId, kind: 'hold_placed' }, now);
+  // The offset sorts the hold after the ruling that caused it, which is also created at `now`.
+  await addRuling(transaction, { playerId, kind: 'hold_placed' }, addMilliseconds(now, 1));
 }

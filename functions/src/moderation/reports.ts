@@ -109,18 +109,22 @@ export const resolveReport: Handler<'resolveReport'> = (input, context) =>
     const incident = await readIncident(report, (query) => transaction.query(query));
     const outcome =
       input.outcome === 'upheld' && incident.isPenalized ? 'duplicate' : input.outcome;
-    recordDecision(
-      transaction,
-      { action: `report_${outcome}`, subjectId: reportId, playerIds: incident.playerIds, note },
-      context,
-    );
-
-    if (outcome === 'dismissed') {
-      await closeReport(transaction, report, 'dismissed', now);
-      return;
+    const closedReports = outcome === 'dismissed' ? [report] : incident.reports;
+    for (const closedReport of closedReports) {
+      const subjectId = closedReport.id;
+      const action = subjectId === reportId ? (`report_${outcome}` as const) : 'report_duplicate';
+      recordDecision(
+        transaction,
+        { action, subjectId, playerIds: incident.playerIds, note },
+        context,
+      );
+      await closeReport(
+        transaction,
+        closedReport,
+        outcome === 'dismissed' ? outcome : 'actioned',
+        now,
+      );
     }
-    for (const incidentReport of incident.reports)
-      await closeReport(transaction, incidentReport, 'actioned', now);
-    await removeReportedMessage(transaction, report);
+    if (outcome !== 'dismissed') await removeReportedMessage(transaction, report);
     if (outcome === 'upheld') await penalizeTarget(transaction, report, now);
   });
