@@ -1,8 +1,18 @@
-import { calculateExpectedScore, getKFactor } from '../games/rating';
+import { calculateExpectedScore } from '../games/rating';
+
+// These constants are fitted for log loss on the seeds of `npm run bench:matchups -- --tuning`.
+const UPDATE_SCALE = 1750;
+const SKILL_POINTS_PER_MARGIN = 200;
+/** Below 1 because a favourite's mean performance is nearer to 0.5 than their win chance is. */
+const EXPECTED_PERFORMANCE_SLOPE = 0.6;
+/** The weight of the starting skill, in games. */
+const PRIOR_GAME_COUNT = 5;
+/** Keeps a veteran's step large enough to follow a real change in skill. */
+const MAX_EFFECTIVE_GAME_COUNT = 160;
 
 /**
- * Skill is a second, server-only Elo number without credibility scaling or rounding. Unlike the
- * public rating it does not inflate with activity, so it drives win chances and suggestions.
+ * Skill is a second, server-only number on the Elo scale, without credibility scaling or rounding.
+ * Unlike the rating it does not inflate with activity, so it drives win chances and suggestions.
  */
 export interface SkillInputs {
   skill: number;
@@ -11,11 +21,32 @@ export interface SkillInputs {
   score: number;
 }
 
+/** Proportional to the variance of a skill estimate that rests on `ratedGameCount` games. */
+function getUncertainty({ ratedGameCount }: SkillInputs): number {
+  return 1 / Math.min(PRIOR_GAME_COUNT + ratedGameCount, MAX_EFFECTIVE_GAME_COUNT);
+}
+
+/**
+ * Maps a score to between 0 and 1, where 0.5 is an even game. The noise in a margin grows with the
+ * square root of the points played, so dividing by that makes game lengths comparable. The
+ * curve saturates, which limits the effect of a mistyped or invented blowout.
+ */
+function calculatePerformance(ownScore: number, opponentScore: number): number {
+  const standardizedMargin = (ownScore - opponentScore) / Math.sqrt(ownScore + opponentScore);
+  return calculateExpectedScore(SKILL_POINTS_PER_MARGIN * standardizedMargin, 0);
+}
+
+/**
+ * Moves skill by the difference between the actual and the expected performance, so a narrow win
+ * over a much weaker opponent lowers it. As in a Kalman filter, the step is larger for an uncertain
+ * player and smaller against an uncertain opponent. The two scores must differ.
+ */
 export function calculateSkillDelta(player: SkillInputs, opponent: SkillInputs): number {
-  const outcome = player.score > opponent.score ? 1 : 0;
+  const skillGap = player.skill - opponent.skill;
+  const expectedPerformance = calculateExpectedScore(EXPECTED_PERFORMANCE_SLOPE * skillGap, 0);
+  const gain = getUncertainty(player) / (1 + getUncertainty(player) + getUncertainty(opponent));
   return (
-    getKFactor(player.ratedGameCount) *
-    (outcome - calculateExpectedScore(player.skill, opponent.skill))
+    UPDATE_SCALE * gain * (calculatePerformance(player.score, opponent.score) - expectedPerformance)
   );
 }
 
