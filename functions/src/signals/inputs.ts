@@ -54,8 +54,10 @@ export interface SignalInputs {
   lastActiveAt: Date;
   /** Newest first. */
   confirmedGames: SignalGame[];
-  /** Losses sent to the player that expired or that the player cancelled by a block. */
-  unansweredLosses: SignalGame[];
+  /** Losses sent to the player that expired. */
+  expiredLosses: SignalGame[];
+  /** Losses sent to the player that the player cancelled by a block. */
+  blockedLosses: SignalGame[];
   /** The opponents from whom the player gained the most in `confirmedGames`. */
   feederCandidates: OpponentRecord[];
   claimants: Claimant[];
@@ -67,6 +69,10 @@ export function sumRatingDeltas(games: SignalGame[]): number {
 
 export function listOpponentIds(games: SignalGame[]): string[] {
   return uniq(games.map((game) => game.opponentId));
+}
+
+function isReceivedLoss(game: SignalGame): boolean {
+  return !game.isReporter && !game.isWinner;
 }
 
 function listFeederCandidateIds(confirmedGames: SignalGame[]): string[] {
@@ -104,11 +110,13 @@ export async function loadSignalInputs(
     source.listExpiredGames(player.id, since, INPUT_LIMITS.expiredGames),
     source.listBlockedGames(player.id, since, INPUT_LIMITS.blockedGames),
   ]);
-  const unansweredLosses = [...expiredGames, ...blockedGames].filter(
-    (game) => !game.isReporter && !game.isWinner,
-  );
+  const expiredLosses = expiredGames.filter(isReceivedLoss);
+  const blockedLosses = blockedGames.filter(isReceivedLoss);
   const recentOpponentIds = listOpponentIds(confirmedGames);
-  const claimantIds = listOpponentIds(unansweredLosses).slice(0, INPUT_LIMITS.claimants);
+  const claimantIds = listOpponentIds([...expiredLosses, ...blockedLosses]).slice(
+    0,
+    INPUT_LIMITS.claimants,
+  );
   const [feederCandidates, claimants] = await Promise.all([
     source.listOpponentRecords(player.id, listFeederCandidateIds(confirmedGames)),
     Promise.all(claimantIds.map((id) => loadClaimant(source, id, player.id, recentOpponentIds))),
@@ -116,7 +124,8 @@ export async function loadSignalInputs(
   return {
     lastActiveAt: player.lastActiveAt,
     confirmedGames,
-    unansweredLosses,
+    expiredLosses,
+    blockedLosses,
     feederCandidates,
     claimants,
   };
