@@ -37,12 +37,14 @@ export function DecisionForm<Schema extends AnyObjectSchema>({
     onSuccess() {
       toast.success(successMessage);
       onSuccess?.();
+      void queryClient.invalidateQueries();
     },
     onError(error) {
-      // The refresh unmounts the form of a closed case, and its inline error with it.
-      if (getRefusal(error)?.reason === 'case_closed') toast.error(describeError(error));
+      // After any other error the form must stay mounted, so that it can be submitted again.
+      if (getRefusal(error)?.reason !== 'case_closed') return;
+      toast.error(describeError(error));
+      void queryClient.invalidateQueries();
     },
-    onSettled: () => void queryClient.invalidateQueries(),
   });
   return (
     <Form
