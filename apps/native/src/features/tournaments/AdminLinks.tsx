@@ -36,7 +36,13 @@ export function AdminLinks({ tournament }: { tournament: TournamentDetails }) {
   }
 
   if (status === 'finished') return null;
-  if (status === 'active') return <LinkButton label="End tournament" onPress={confirmEnding} />;
+  if (status === 'active') {
+    return (
+      <Row>
+        <LinkButton label="End tournament" onPress={confirmEnding} />
+      </Row>
+    );
+  }
   return (
     <Row justify="space-between" isWrapping>
       <LinkButton

@@ -9,21 +9,13 @@ import { MatchSideLines } from './MatchSideLines';
 import { describeMatchSides, getMatchSide, getMatchSides, type MatchSide } from './matchSides';
 import { describeMatchStatus, describeRound, formatMatchTime } from './tournamentText';
 
-/** The tree has fixed columns. The schedule shows the same matches at any text size. */
-export const MAX_BRACKET_FONT_SCALE = 1.3;
-
 function CardContent({ caption, sides }: { caption: string; sides: MatchSide[] }) {
   return (
     <>
-      <Text
-        variant="caption"
-        color="dim"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BRACKET_FONT_SCALE}
-      >
+      <Text variant="caption" color="dim" numberOfLines={1}>
         {caption}
       </Text>
-      <MatchSideLines sides={sides} maxFontSizeMultiplier={MAX_BRACKET_FONT_SCALE} />
+      <MatchSideLines sides={sides} />
     </>
   );
 }

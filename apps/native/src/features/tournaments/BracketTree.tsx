@@ -1,7 +1,7 @@
 import { applyOpacity, spacing } from '@jabstep/design-tokens';
 import { isMatchDecided } from '@jabstep/shared';
-import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Animated, {
   clamp,
   useAnimatedScrollHandler,
@@ -10,28 +10,31 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useNow } from '../../lib/useNow';
 import { Text } from '../../ui/Text';
-import { BracketNodeCard, MAX_BRACKET_FONT_SCALE } from './BracketNodeCard';
+import { BracketNodeCard } from './BracketNodeCard';
 import { getBracketRounds } from './bracketRounds';
 import type { SectionProps } from './sectionProps';
 import { getRoundHeading } from './tournamentText';
 
-const VISIBLE_ROUND_COUNT = 2;
-const NODE_HEIGHT = 104;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const DEFAULT_CARD_HEIGHT = 88;
 const HEADING_HEIGHT = spacing.xxl;
 const CONNECTOR_COLOR = applyOpacity('dim', 0.4);
 
 /**
- * Shows two rounds at a time. The tree is only as tall as the leftmost visible round, so it
- * contracts as the player swipes, and the last rounds of 32 players fit on one screen.
+ * Shows two rounds at a time, or one with large text. The tree is only as tall as the leftmost
+ * visible round, so it contracts as it scrolls, and the last rounds of 32 players fit on one screen.
  */
 export function BracketTree({ tournament, onSelectMatch }: Omit<SectionProps, 'query'>) {
   const now = useNow();
   const { width, fontScale } = useWindowDimensions();
   const rounds = getBracketRounds(tournament);
+  const visibleRoundCount = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
   // Leaves room for the connectors into the next round, which show that the tree scrolls.
-  const previewWidth = rounds.length > VISIBLE_ROUND_COUNT ? spacing.md : 0;
-  const columnWidth = (width - previewWidth) / Math.min(rounds.length, VISIBLE_ROUND_COUNT);
-  const nodeHeight = NODE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_BRACKET_FONT_SCALE);
+  const previewWidth = rounds.length > visibleRoundCount ? spacing.md : 0;
+  const columnWidth = (width - previewWidth) / Math.min(rounds.length, visibleRoundCount);
+  // Every card has the same height, which depends on the text size.
+  const [cardHeight, setCardHeight] = useState(DEFAULT_CARD_HEIGHT);
+  const nodeHeight = cardHeight + spacing.lg;
   const firstRoundHeight = nodeHeight * 2 ** (rounds.length - 1);
   const maxScrollX = rounds.length * columnWidth + previewWidth - width;
 
@@ -46,12 +49,16 @@ export function BracketTree({ tournament, onSelectMatch }: Omit<SectionProps, 'q
     return { height: HEADING_HEIGHT + firstRoundHeight / 2 ** passedRoundCount };
   });
 
+  function measureCard({ nativeEvent }: LayoutChangeEvent) {
+    setCardHeight(Math.max(DEFAULT_CARD_HEIGHT, Math.round(nativeEvent.layout.height)));
+  }
+
   function scrollToCurrentRoundOnce() {
     if (hasInitialScrollRef.current) return;
     hasInitialScrollRef.current = true;
     const currentRound =
       tournament.matches.find((match) => !isMatchDecided(match))?.round ?? rounds.length;
-    const x = Math.max(0, currentRound - VISIBLE_ROUND_COUNT) * columnWidth;
+    const x = Math.max(0, currentRound - visibleRoundCount) * columnWidth;
     scrollViewRef.current?.scrollTo({ x, animated: false });
   }
 
@@ -72,12 +79,7 @@ export function BracketTree({ tournament, onSelectMatch }: Omit<SectionProps, 'q
         {rounds.map((nodes, roundIndex) => (
           <View key={roundIndex} style={{ width: columnWidth }}>
             <View style={styles.heading}>
-              <Text
-                variant="label"
-                color="dim"
-                role="heading"
-                maxFontSizeMultiplier={MAX_BRACKET_FONT_SCALE}
-              >
+              <Text variant="label" color="dim" role="heading" numberOfLines={1}>
                 {getRoundHeading(tournament, roundIndex + 1)}
               </Text>
             </View>
@@ -87,12 +89,14 @@ export function BracketTree({ tournament, onSelectMatch }: Omit<SectionProps, 'q
                 {nodes.length > 1 && (
                   <View style={[styles.connector, index % 2 === 0 ? styles.down : styles.up]} />
                 )}
-                <BracketNodeCard
-                  tournament={tournament}
-                  node={node}
-                  now={now}
-                  onSelectMatch={onSelectMatch}
-                />
+                <View onLayout={nodes.length === 1 ? measureCard : undefined}>
+                  <BracketNodeCard
+                    tournament={tournament}
+                    node={node}
+                    now={now}
+                    onSelectMatch={onSelectMatch}
+                  />
+                </View>
               </View>
             ))}
           </View>

@@ -8,10 +8,8 @@ import {
 import { useActionMutation } from '../../lib/data/actions';
 import { showMenu } from '../../lib/menu';
 import { Button } from '../../ui/Button';
-import { List } from '../../ui/List';
-import { Text } from '../../ui/Text';
-import { HeadlinePanel } from './HeadlinePanel';
 import type { SectionProps } from './sectionProps';
+import { StandingList } from './StandingList';
 import { StandingRow } from './StandingRow';
 import { findStanding } from './selectors';
 import { describeRecord, FORMAT_DESCRIPTIONS } from './tournamentText';
@@ -25,7 +23,8 @@ function describeOpenChallenge(tournament: TournamentDetails, playerId: string):
   return `${match.playerAId === playerId ? 'Challenging' : 'Challenged by'} ${opponent.displayName}`;
 }
 
-export function LadderSection({ query, tournament, onSelectMatch }: SectionProps) {
+export function LadderSection(props: SectionProps) {
+  const { tournament } = props;
   const challenge = useActionMutation('createLadderChallenge');
 
   function confirmChallenge({ id: playerId, displayName }: PlayerCard, rank: number) {
@@ -42,25 +41,15 @@ export function LadderSection({ query, tournament, onSelectMatch }: SectionProps
   }
 
   return (
-    <List
-      query={query}
-      header={
-        <>
-          <HeadlinePanel tournament={tournament} onSelectMatch={onSelectMatch} />
-          {tournament.status === 'active' && (
-            <Text variant="caption" color="dim">
-              {FORMAT_DESCRIPTIONS.ladder}
-            </Text>
-          )}
-        </>
-      }
-      getItems={({ standings }) => standings}
-      renderItem={(standing, index) => (
+    <StandingList
+      {...props}
+      caption={FORMAT_DESCRIPTIONS.ladder}
+      renderStanding={(standing, rank) => (
         <StandingRow
           standing={standing}
-          ordinal={index + 1}
+          ordinal={rank}
           subtitle={describeOpenChallenge(tournament, standing.id) ?? describeRecord(standing)}
-          accessibilityDetails={`place ${index + 1}`}
+          accessibilityDetails={`place ${rank}`}
           trailing={null}
           actions={
             standing.canChallenge && (
@@ -70,13 +59,12 @@ export function LadderSection({ query, tournament, onSelectMatch }: SectionProps
                 variant="outline"
                 size="small"
                 isDisabled={challenge.isPending}
-                onPress={() => confirmChallenge(standing.player, index + 1)}
+                onPress={() => confirmChallenge(standing.player, rank)}
               />
             )
           }
         />
       )}
-      empty={null}
     />
   );
 }

@@ -11,23 +11,16 @@ function getNameColor({ isViewer, isDimmed }: MatchSide): ColorName {
 }
 
 /** Shows the seed, name and score of each side. A check mark stands for a win without a score. */
-export function MatchSideLines({
-  sides,
-  maxFontSizeMultiplier = 2,
-}: {
-  sides: MatchSide[];
-  maxFontSizeMultiplier?: number;
-}) {
-  const textProps = { maxFontSizeMultiplier, numberOfLines: 1 };
+export function MatchSideLines({ sides }: { sides: MatchSide[] }) {
   return (
     <Column gap="xs">
       {sides.map((side, index) => (
         <Row key={index} gap="xs">
-          <Text {...textProps} variant="caption" color="dim" style={styles.seed}>
+          <Text variant="caption" color="dim" style={styles.seed}>
             {side.seed}
           </Text>
           <Text
-            {...textProps}
+            numberOfLines={1}
             variant={side.seed ? 'strong' : 'body'}
             color={getNameColor(side)}
             style={styles.name}
@@ -35,7 +28,7 @@ export function MatchSideLines({
             {side.name}
           </Text>
           {side.score !== null && (
-            <Text {...textProps} color={side.isWinner ? 'win' : 'dim'} style={styles.score}>
+            <Text color={side.isWinner ? 'win' : 'dim'} style={styles.score}>
               {side.score}
             </Text>
           )}
@@ -47,7 +40,7 @@ export function MatchSideLines({
 }
 
 const styles = StyleSheet.create({
-  seed: { minWidth: spacing.lg, flexShrink: 0 },
+  seed: { minWidth: spacing.lg + 2, flexShrink: 0 },
   name: { flex: 1 },
   score: { flexShrink: 0, paddingRight: 2, fontFamily: fontFamilies.score },
 });

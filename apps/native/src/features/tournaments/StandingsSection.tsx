@@ -1,35 +1,26 @@
 import { formatCount, formatSignedNumber } from '@jabstep/shared';
 import { joinDetails } from '../../lib/format';
 import { Column } from '../../ui/Layout';
-import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
-import { HeadlinePanel } from './HeadlinePanel';
 import type { SectionProps } from './sectionProps';
+import { StandingList } from './StandingList';
 import { StandingRow } from './StandingRow';
 import { describeRecord } from './tournamentText';
 
-export function StandingsSection({ query, ...headlineProps }: SectionProps) {
+export function StandingsSection(props: SectionProps) {
   return (
-    <List
-      query={query}
-      header={
-        <>
-          <HeadlinePanel {...headlineProps} />
-          <Text variant="caption" color="dim">
-            One point a win. Ties go to results among the tied, then point difference, then seed.
-          </Text>
-        </>
-      }
-      getItems={({ standings }) => standings}
-      renderItem={(standing, index) => (
+    <StandingList
+      {...props}
+      caption="One point a win. Ties go to results among the tied, then point difference, then seed."
+      renderStanding={(standing, rank) => (
         <StandingRow
           standing={standing}
-          ordinal={index + 1}
+          ordinal={rank}
           subtitle={joinDetails(
             describeRecord(standing),
             `Diff ${formatSignedNumber(standing.pointDifference)}`,
           )}
-          accessibilityDetails={`place ${index + 1}, ${formatCount(standing.points, 'point')}`}
+          accessibilityDetails={`place ${rank}, ${formatCount(standing.points, 'point')}`}
           trailing={
             <Column align="flex-end">
               <Text variant="scoreSmall">{standing.points}</Text>
@@ -40,7 +31,6 @@ export function StandingsSection({ query, ...headlineProps }: SectionProps) {
           }
         />
       )}
-      empty={null}
     />
   );
 }

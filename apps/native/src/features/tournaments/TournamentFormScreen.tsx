@@ -85,7 +85,7 @@ function TournamentForm({ groupId, draft }: { groupId: string; draft?: Tournamen
       />
       <StepperField
         label="Hoops"
-        hint="One match per hoop at a time. Matches that do not fit before midnight go on the next day, from the same start time."
+        hint="One match per hoop at a time. Matches that do not fit before midnight move to the next day."
         {...HOOP_COUNT}
         {...form.fields.hoopCount}
       />

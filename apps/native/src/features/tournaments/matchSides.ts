@@ -23,7 +23,7 @@ export function getMatchSide(
   const standing = findStanding(tournament, playerId);
   const isViewer = playerId === viewerId;
   const isWinner = playerId !== null && playerId === match?.winnerId;
-  const vacantName = match?.status === 'waiting' ? 'To be decided' : '—';
+  const vacantName = match?.status === 'waiting' ? 'TBD' : '—';
   return {
     name: isViewer ? 'You' : (standing?.player.displayName ?? vacantName),
     seed: standing?.seed ?? null,
