@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { getIds, getRefusalReason } from '../support/actions';
+import { createModerator } from '../support/consoleActions';
 import { overwritePlayer, readCollection, readDocument } from '../support/database';
 import { createDraft, createStartedTournament } from './tournamentSupport';
 
@@ -25,6 +26,13 @@ describe('a departing player', () => {
       status: 'finished',
       matches: [{ status: 'walkover', winnerId: admin.id }],
     });
+  });
+
+  test('forfeits their match after a suspension', async () => {
+    const { admin, players, readMatch } = await createStartedTournament('bracket', 2);
+    const moderator = await createModerator();
+    await moderator.decide('suspendPlayer', { playerId: players[1].id });
+    expect(await readMatch(...players)).toMatchObject({ status: 'walkover', winnerId: admin.id });
   });
 
   test('stays in the tournaments of other groups', async () => {
