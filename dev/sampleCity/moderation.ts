@@ -1,10 +1,17 @@
-import { createPlayer, logGame, type Actor } from '../actors';
+import { createPlayer, logGame, playConfirmedGame, type Actor } from '../actors';
 import { randomUUID } from 'node:crypto';
-import type { ActionInput } from '@jabstep/shared';
+import { MAX_RATED_GAMES_PER_PAIR, type ActionInput } from '@jabstep/shared';
+import { range } from 'es-toolkit';
 import { setModeratorRole } from '../../functions/src/moderation/moderators';
+import { readDocument, readQuery } from '../../functions/src/platform/firestore';
+import { players as playerDocuments } from '../../functions/src/players/store';
+import { evaluatePlayer } from '../../functions/src/signals/evaluation';
+import { queryPlayerSignals } from '../../functions/src/signals/store';
 import { TEST_LOGINS } from '../logins';
 import type { SamplePlayers } from './roster';
 import { getRelativeDate } from './setting';
+
+const FEEDER_ACCOUNT_COUNT = 5;
 
 /** These players live outside the sample city, so its rankings and matchups do not list them. */
 function createVisitor(displayName: string, email?: string) {
@@ -114,12 +121,39 @@ async function seedPlayerReports({ regular, sam, ant, luis }: SamplePlayers, mod
   );
 }
 
+/** A new player beats their own fake accounts, and the real detector raises the signal. */
+async function seedFeederSignal(displayName: string, dayOffset: number) {
+  const cheater = await createVisitor(displayName);
+  const gameIds: string[] = [];
+  for (const feederNumber of range(1, FEEDER_ACCOUNT_COUNT + 1)) {
+    const feeder = await createVisitor(`${displayName} fan ${feederNumber}`);
+    for (const opponentScore of range(MAX_RATED_GAMES_PER_PAIR))
+      gameIds.push(
+        await playConfirmedGame(cheater, feeder, { opponentScore }, getRelativeDate(dayOffset)),
+      );
+  }
+  const player = await readDocument(playerDocuments.doc(cheater.id));
+  if (player) await evaluatePlayer(player, getRelativeDate(dayOffset));
+  const [signal] = await readQuery(queryPlayerSignals(cheater.id));
+  if (!signal) throw new Error(`Expected a signal for displayName="${displayName}"`);
+  return { signalId: signal.id, gameIds };
+}
+
+async function seedSignals(moderator: Actor): Promise<void> {
+  const { signalId, gameIds } = await seedFeederSignal('Buckets', -19);
+  const note = 'The five opponents played nobody else.';
+  await moderator.call('reverseGames', { gameIds, note }, getRelativeDate(-18));
+  await moderator.call('closeSignal', { signalId, note }, getRelativeDate(-18));
+  await seedFeederSignal('King Kez', -0.4);
+}
+
 export async function seedModeration(players: SamplePlayers, moderator: Actor): Promise<void> {
   await setModeratorRole(moderator.id, true, getRelativeDate(-30));
   await seedSuspendedPlayer(players, moderator);
   await seedHeldPlayer(players, moderator);
   await seedReportedMessage(players.nia);
   await seedPlayerReports(players, moderator);
+  await seedSignals(moderator);
   await players.regular.call(
     'reportCrash',
     {

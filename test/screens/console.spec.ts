@@ -29,6 +29,7 @@ for (const { section, caseText, evidence } of [
   { section: 'Disputes', caseText: 'the lights went out', evidence: 'TJ Hoops says' },
   { section: 'Reports', caseText: 'Loud Lou', evidence: 'see what happens to you' },
   { section: 'Holds', caseText: 'Deuce', evidence: 'Report upheld: Fake result' },
+  { section: 'Signals', caseText: 'King Kez', evidence: 'A signal is not proof.' },
 ]) {
   test(`console queue ${section} and its case render accessibly`, async ({ openConsole }) => {
     const page = await openConsole(MODERATOR);

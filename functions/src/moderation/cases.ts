@@ -7,12 +7,12 @@ import { players } from '../players/store';
 import { signals } from '../signals/store';
 import { reports } from '../social/store';
 import { loadAuditLogItems } from './logs';
-import { readConductRecord } from './playerRecords';
+import { readConductRecord, readPlayerSummaries } from './playerRecords';
 import { readIncident } from './reports';
 import { auditLog, queryRulings, readNewestPage } from './store';
 import { loadGameConverter, loadReportConverter, summarizePlayer } from './views';
 
-const MAX_PARTY_RECORDS = 6;
+const MAX_PARTY_RECORDS = 2;
 
 interface StoredCase {
   evidence: CaseEvidence;
@@ -98,9 +98,17 @@ export const getCase: Handler<'getCase'> = async ({ kind, caseId }, { moderatorI
   const storedCase = await CASE_READERS[kind](caseId);
   if (!storedCase) throw new Refusal('case_not_found');
   const { evidence, isOpen, playerIds } = storedCase;
-  const [parties, decision] = await Promise.all([
+  const [parties, otherPlayers, decision] = await Promise.all([
     Promise.all(playerIds.slice(0, MAX_PARTY_RECORDS).map(readConductRecord)),
+    readPlayerSummaries(playerIds.slice(MAX_PARTY_RECORDS)),
     isOpen ? null : readLatestDecision(kind, caseId),
   ]);
-  return { evidence, isOpen, hasConflict: playerIds.includes(moderatorId), parties, decision };
+  return {
+    evidence,
+    isOpen,
+    hasConflict: playerIds.includes(moderatorId),
+    parties,
+    otherPlayers,
+    decision,
+  };
 };

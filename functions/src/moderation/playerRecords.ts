@@ -4,6 +4,7 @@ import {
   idField,
   type ConductRecord,
   type Player,
+  type PlayerSummary,
 } from '@jabstep/shared';
 import { compact, uniqBy } from 'es-toolkit';
 import type { Handler } from '../api/context';
@@ -50,6 +51,11 @@ export async function readConductRecord(playerId: string): Promise<ConductRecord
   };
 }
 
+export async function readPlayerSummaries(playerIds: string[]): Promise<PlayerSummary[]> {
+  const playersById = await readDocumentsById(players, playerIds);
+  return [...playersById.values()].map(summarizePlayer);
+}
+
 async function searchAllPlayers(query: string): Promise<Player[]> {
   const searchKey = createSearchKey(query);
   const playersByName = players.orderBy('searchKey').limit(PAGE_SIZE);
@@ -75,10 +81,9 @@ export const findPlayerSummaries: Handler<'findPlayerSummaries'> = async ({ quer
   return { players: items.map(summarizePlayer), nextCursor };
 };
 
-export const getPlayerSummaries: Handler<'getPlayerSummaries'> = async ({ playerIds }) => {
-  const playersById = await readDocumentsById(players, playerIds);
-  return { players: [...playersById.values()].map(summarizePlayer) };
-};
+export const getPlayerSummaries: Handler<'getPlayerSummaries'> = async ({ playerIds }) => ({
+  players: await readPlayerSummaries(playerIds),
+});
 
 export const getConductRecord: Handler<'getConductRecord'> = ({ playerId }) =>
   readConductRecord(playerId);

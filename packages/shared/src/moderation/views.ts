@@ -64,8 +64,10 @@ export interface CaseDetails {
   isOpen: boolean;
   /** Whether the calling moderator is part of the case. */
   hasConflict: boolean;
-  /** The player who is accused comes first. */
+  /** The accused player, then the counterpart if the case has one. */
   parties: ConductRecord[];
+  /** Further reporters of the incident, or further opponents that a signal names. */
+  otherPlayers: PlayerSummary[];
   /** The latest audit entry about a closed case. */
   decision: AuditLogItem | null;
 }

@@ -6,9 +6,11 @@ import { useEffect } from 'react';
 import { useActionQuery } from '../../lib/actions';
 import { NotFound } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
+import { Panel } from '../../ui/Panel';
 import { QueryView } from '../../ui/QueryView';
 import { GamesPanel } from '../games/GamesPanel';
 import { ConductPanel } from '../players/ConductPanel';
+import { PlayerTable } from '../players/PlayerTable';
 import { useQueues } from '../queues/QueueProvider';
 import { parseCaseKind, QUEUES } from '../queues/queues';
 import { EvidencePanel } from './EvidencePanel';
@@ -22,9 +24,9 @@ const PARTY_TITLES: Record<CaseKind, { accused: string; other: string }> = {
 };
 
 function CaseLayout({ details }: { details: CaseDetails }) {
-  const { evidence, parties } = details;
+  const { evidence, parties, otherPlayers } = details;
   const titles = PARTY_TITLES[evidence.kind];
-  const [accused, ...others] = parties;
+  const [accused, counterpart] = parties;
   if (!accused) return <NotFound />;
   return (
     <div className="grid grid-cols-1 items-start gap-4 xl:grid-cols-[minmax(0,1fr)_20rem]">
@@ -40,8 +42,18 @@ function CaseLayout({ details }: { details: CaseDetails }) {
             record={record}
           />
         ))}
+        {otherPlayers.length > 0 && (
+          <div className="col-span-full">
+            <Panel title="Also involved">
+              <PlayerTable players={otherPlayers} />
+            </Panel>
+          </div>
+        )}
       </div>
-      <GamesPanel player={accused.player} opponents={others.map(({ player }) => player)} />
+      <GamesPanel
+        player={accused.player}
+        opponents={counterpart && [counterpart.player, ...otherPlayers]}
+      />
     </div>
   );
 }
