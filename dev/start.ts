@@ -23,6 +23,7 @@ function printAddresses(): void {
 Jabstep is running. Ctrl-C stops it and keeps the data.
 
   App in a browser   ${getLocalUrl('app')}
+  A second player    http://localhost:${PORTS.app} keeps its own sign-in
   App on a phone     http://${lanAddress ?? 'localhost'}:${PORTS.app} in a development build
   Moderator console  ${getLocalUrl('console')}
   Mail inbox         ${getLocalUrl('inbox')}

@@ -2,12 +2,15 @@ import './support/testPorts';
 import { runSupervised } from '../dev/stack/supervisor';
 import { runTool } from '../scripts/lib/tools';
 import { assertIndexesCoverQueries } from './support/indexCoverage';
+import { assertEveryRuleEvaluated, clearRuleCoverage } from './support/ruleCoverage';
 import { startBackend, startWebClients } from './support/stack';
 
 await runSupervised('test', async (supervisor) => {
   await runTool('vitest', ['run', '--project', 'unit']);
   await startBackend(supervisor);
+  await clearRuleCoverage();
   await runTool('vitest', ['run', '--project', 'server']);
+  await assertEveryRuleEvaluated();
   await runTool('jest', []);
   await startWebClients(supervisor);
   await runTool('playwright', ['test', '--project', 'screens', '--project', 'journeys']);

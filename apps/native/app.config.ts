@@ -31,7 +31,12 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
   return {
     ...config,
     extra: { ...config.extra, settings },
-    plugins: [...(config.plugins ?? []), ['react-native-maps', mapKeys]],
+    plugins: [
+      ...(config.plugins ?? []),
+      ['react-native-maps', mapKeys],
+      // Prebuild applies this plugin because the workspace has it, and would add its URL scheme.
+      ['expo-dev-client', { addGeneratedScheme: false }],
+    ],
     ios: { ...config.ios, associatedDomains: [`applinks:${host}`] },
     android: {
       ...config.android,

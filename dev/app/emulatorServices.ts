@@ -1,12 +1,10 @@
 import { initializeApp, type FirebaseApp } from 'firebase/app';
-import { connectAuthEmulator, type Auth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-import { createFirebaseBackend } from '../../apps/native/src/lib/backend/firebaseBackend';
+import type { Auth } from 'firebase/auth';
 import { createBackendCrashReporter } from '../../apps/native/src/lib/crashReporter';
 import { createRecordNotifier } from '../../apps/native/src/lib/notifier';
 import type { AppServices, DeviceServices } from '../../apps/native/src/lib/services';
 import { getPorts, PROJECT_ID, SUPPORT_EMAIL } from '../addresses';
+import { connectEmulatorBackend } from './emulatorBackend';
 
 interface EmulatorServiceOptions {
   /** Where the app is served. The emulators are on the same host, with the same port offset. */
@@ -23,16 +21,7 @@ export function createEmulatorServices({
   const { hostname, port, origin } = new URL(appUrl);
   const ports = getPorts(Number(port) - getPorts(0).app);
   const firebaseApp = initializeApp({ projectId: PROJECT_ID, apiKey: 'local' });
-  const clients = {
-    auth: createAuth(firebaseApp),
-    firestore: getFirestore(firebaseApp),
-    functions: getFunctions(firebaseApp),
-  };
-  connectAuthEmulator(clients.auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(clients.firestore, hostname, ports.firestore);
-  connectFunctionsEmulator(clients.functions, hostname, ports.functions);
-
-  const backend = createFirebaseBackend(clients);
+  const backend = connectEmulatorBackend(createAuth(firebaseApp), hostname, ports);
   const backendCrashReporter = createBackendCrashReporter(backend);
   return {
     backend,

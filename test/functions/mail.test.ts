@@ -41,9 +41,16 @@ test('mail that a dead server did not take goes out later, once', async () => {
   expect(await readMail(player.email)).toEqual([]);
 
   vi.unstubAllEnvs();
-  await runJob(retryUndeliveredMail, addHoursToNow(1));
-  await runJob(retryUndeliveredMail, addHoursToNow(2));
+  await runJob(retryUndeliveredMail, addHoursToNow(0.1));
+  await runJob(retryUndeliveredMail, addHoursToNow(0.5));
   expect(await readMail(player.email)).toMatchObject([{ subject: 'Reset your password' }]);
+});
+
+test('a reset mail is dropped once its link has expired', async () => {
+  const player = await createPlayer();
+  await player.call('requestPasswordReset', { email: player.email });
+  await runJob(retryUndeliveredMail, addHoursToNow(1));
+  expect(await readMail(player.email)).toEqual([]);
 });
 
 describe('reminders', () => {

@@ -50,8 +50,8 @@ test('with location refused, Discover lists the home city', async ({ openApp }) 
   const [player, neighbor] = await createPlayers(2, { homeCity: createEmptyCity().homeCity });
   const page = await openApp(player, { permissions: [] });
   await page.context().grantPermissions([]);
-  await tapControls(page, 'Discover');
-  await expectTexts(page, neighbor.name, /Location is off for Jabstep/);
+  await tapControls(page, 'Discover', 'Enable location', 'Friends');
+  await expectTexts(page, neighbor.name, /Location was not allowed/);
 });
 
 test('a rating filter narrows Discover', async ({ openApp }) => {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { afterAll, beforeAll } from 'vitest';
+import { saveRuleCoverage } from './ruleCoverage';
 
 /** Loads the rules into this worker's project and returns a factory for client connections. */
 export function setUpRules() {
@@ -13,7 +14,10 @@ export function setUpRules() {
       firestore: { rules: readFileSync('firestore.rules', 'utf8') },
     });
   });
-  afterAll(() => environment.cleanup());
+  afterAll(async () => {
+    await saveRuleCoverage(environment.projectId);
+    await environment.cleanup();
+  });
 
   const clientsByActor = new Map();
   /** `actor` is `null` for a signed-out visitor. */

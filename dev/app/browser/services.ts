@@ -1,4 +1,4 @@
-import { browserSessionPersistence, initializeAuth } from 'firebase/auth';
+import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import type { AppServices } from '../../../apps/native/src/lib/services';
 import { createEmulatorServices } from '../emulatorServices';
 import { browserDevice } from './device';
@@ -8,9 +8,9 @@ export async function createServices(): Promise<AppServices> {
   await loadWasmRuntimes();
   return createEmulatorServices({
     appUrl: window.location.href,
-    // Session persistence gives each window its own sign-in, so two windows can play each other.
+
     createAuth: (firebaseApp) =>
-      initializeAuth(firebaseApp, { persistence: browserSessionPersistence }),
+      initializeAuth(firebaseApp, { persistence: browserLocalPersistence }),
     device: browserDevice,
   });
 }

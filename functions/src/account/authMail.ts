@@ -1,9 +1,10 @@
-import { HOUR_MS, type RateLimit } from '@jabstep/shared';
+import { addMilliseconds, DAY_MS, HOUR_MS, type RateLimit } from '@jabstep/shared';
 import type { Handler } from '../api/context';
 import { enqueueMail } from '../mail/outbox';
 import { consumeRateLimit } from '../platform/rateLimit';
 import { adminAuth, findUser } from './users';
 
+const RESET_LINK_LIFETIME_MS = HOUR_MS;
 const RESET_LIMIT_PER_ADDRESS: RateLimit = { maxCalls: 5, windowMs: HOUR_MS };
 
 export const sendVerificationMail: Handler<'sendVerificationMail'> = async (
@@ -13,7 +14,7 @@ export const sendVerificationMail: Handler<'sendVerificationMail'> = async (
   const user = await findUser({ uid: account.uid });
   if (!user?.email || user.emailVerified) return;
   await enqueueMail(
-    { mentionedIds: [user.uid], email: user.email },
+    { mentionedIds: [user.uid], email: user.email, expiresAt: addMilliseconds(now, DAY_MS) },
     {
       subject: 'Verify your e-mail',
       paragraphs: [
@@ -36,7 +37,7 @@ export const requestPasswordReset: Handler<'requestPasswordReset'> = async ({ em
   const user = await findUser({ email });
   if (!user) return;
   await enqueueMail(
-    { mentionedIds: [user.uid], email },
+    { mentionedIds: [user.uid], email, expiresAt: addMilliseconds(now, RESET_LINK_LIFETIME_MS) },
     {
       subject: 'Reset your password',
       paragraphs: [

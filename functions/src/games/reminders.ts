@@ -56,7 +56,11 @@ function sendReminder(playerId: string, now: Date): Promise<void> {
     const unsubscribeToken = state?.unsubscribeToken ?? randomUUID();
     transaction.set(reminderStates.doc(playerId), { lastSentAt: now, unsubscribeToken });
     const mail = buildOutboxMail(
-      { email: user.email, mentionedIds: [playerId, ...reportersById.keys()] },
+      {
+        email: user.email,
+        mentionedIds: [playerId, ...reportersById.keys()],
+        expiresAt: addMilliseconds(now, DAY_MS),
+      },
       {
         subject: `${formatCount(waitingGames.length, 'game is', 'games are')} waiting for you`,
         paragraphs: [

@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '@jabstep/shared';
+import { addMilliseconds, MINUTE_MS } from '@jabstep/shared';
 import { chunk } from 'es-toolkit';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import * as logger from 'firebase-functions/logger';
@@ -10,13 +10,15 @@ import { createSmtpMailer } from './mailer';
 import { renderMail, type MailContent } from './template';
 
 const FIRST_RETRY_DELAY_MS = 2 * MINUTE_MS;
-const MAIL_RETENTION_MS = 2 * DAY_MS;
+
 const MAX_SMTP_CONNECTIONS = 10;
 
 interface Envelope {
   /** The recipient and every player whom the mail names. Deleting any of them discards the mail. */
   mentionedIds: string[];
   email: string;
+  /** Undelivered mail is dropped at this time, when its content is no longer useful. */
+  expiresAt: Date;
 }
 
 interface OutboxMail extends Envelope {
@@ -24,7 +26,6 @@ interface OutboxMail extends Envelope {
   content: MailContent;
   attemptCount: number;
   nextAttemptAt: Date;
-  expiresAt: Date;
 }
 
 export const mailOutbox = getCollection<OutboxMail>('mailOutbox');
@@ -36,7 +37,6 @@ export function buildOutboxMail(envelope: Envelope, content: MailContent, now: D
     content,
     attemptCount: 0,
     nextAttemptAt: now,
-    expiresAt: addMilliseconds(now, MAIL_RETENTION_MS),
   };
 }
 
@@ -55,6 +55,10 @@ function leaseMail(mailId: string, now: Date): Promise<OutboxMail | undefined> {
   return runTransaction(async (transaction) => {
     const mail = await transaction.get(mailOutbox.doc(mailId));
     if (!mail || (mail.attemptCount > 0 && mail.nextAttemptAt > now)) return undefined;
+    if (mail.expiresAt <= now) {
+      transaction.delete(mailOutbox.doc(mailId));
+      return undefined;
+    }
     transaction.update(mailOutbox.doc(mailId), {
       attemptCount: mail.attemptCount + 1,
       nextAttemptAt: addMilliseconds(now, FIRST_RETRY_DELAY_MS * 2 ** mail.attemptCount),
@@ -71,7 +75,7 @@ async function attemptDelivery(mailId: string, now: Date): Promise<void> {
       renderMail(mail.email, mail.content),
     );
   } catch (error) {
-    logger.warn(
+    logger.error(
       `SMTP delivery failed for mailId=${mailId}, attemptCount=${mail.attemptCount + 1}`,
       error,
     );

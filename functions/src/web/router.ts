@@ -28,7 +28,7 @@ function getAppAssociation(path: string): object | null {
     const target = {
       namespace: 'android_app',
       package_name: APP_ID,
-      sha256_cert_fingerprints: [androidCertificateSha256.value()],
+      sha256_cert_fingerprints: androidCertificateSha256.value().split(/\s*,\s*/),
     };
     return [{ relation: ['delegate_permission/common.handle_all_urls'], target }];
   }

@@ -57,8 +57,23 @@ function PinMarker({ marker }: { marker: MapMarker }) {
   );
 }
 
+/**
+ * Keeps existing markers in order and puts new ones last. On Android, react-native-maps 1.27
+ * overwrites a marker when another is inserted before it. Remove this with version 1.29.11 or later.
+ */
+function useAppendOnlyOrder(markers: MapMarker[]): MapMarker[] {
+  const [previousIds, setPreviousIds] = useState<string[]>([]);
+  const markersById = new Map(markers.map((marker) => [marker.id, marker]));
+  const orderedIds = [
+    ...new Set([...previousIds.filter((id) => markersById.has(id)), ...markersById.keys()]),
+  ];
+  if (orderedIds.join() !== previousIds.join()) setPreviousIds(orderedIds);
+  return orderedIds.flatMap((id) => markersById.get(id) ?? []);
+}
+
 export function GoogleMap({ targetRegion, markers, circle, onRegionChange, onPress }: MapProps) {
   const mapRef = useRef<MapView>(null);
+  const orderedMarkers = useAppendOnlyOrder(markers);
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     if (isReady) mapRef.current?.animateToRegion(convertToRegion(targetRegion));
@@ -96,7 +111,7 @@ export function GoogleMap({ targetRegion, markers, circle, onRegionChange, onPre
           fillColor={applyOpacity('action', 0.06)}
         />
       )}
-      {markers.map((marker) => (
+      {orderedMarkers.map((marker) => (
         <PinMarker key={marker.id} marker={marker} />
       ))}
     </MapView>

@@ -1,25 +1,35 @@
+import { isTimeZone } from '@jabstep/shared';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 type Instant = Date | string;
 
-// Dates and times follow the phone's locale. `timeZone` defaults to the phone's.
+/** Formatters are cached because creating one is slow on Hermes. */
+const formattersByOptions = new Map<string, Intl.DateTimeFormat>();
+
+/** Uses the phone's locale, and its own time zone if `timeZone` is absent or newer than its data. */
+function formatInstant(
+  instant: Instant,
+  { timeZone, ...options }: Intl.DateTimeFormatOptions,
+): string {
+  // The offset is part of the key, so that a formatter does not outlive a change of zone.
+  const key = JSON.stringify([options, timeZone, new Date().getTimezoneOffset()]);
+  const formatter =
+    formattersByOptions.get(key) ??
+    new Intl.DateTimeFormat(undefined, {
+      ...options,
+      timeZone: timeZone && isTimeZone(timeZone) ? timeZone : undefined,
+    });
+  formattersByOptions.set(key, formatter);
+  return formatter.format(new Date(instant));
+}
 
 export function formatTime(instant: Instant, timeZone?: string): string {
-  return new Date(instant).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone,
-  });
+  return formatInstant(instant, { hour: 'numeric', minute: '2-digit', timeZone });
 }
 
 export function formatDate(instant: Instant, timeZone?: string): string {
-  return new Date(instant).toLocaleDateString(undefined, {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    timeZone,
-  });
+  return formatInstant(instant, { weekday: 'short', day: 'numeric', month: 'short', timeZone });
 }
 
 export function formatDateTime(instant: Instant, timeZone?: string): string {
@@ -28,18 +38,17 @@ export function formatDateTime(instant: Instant, timeZone?: string): string {
 
 /** Returns "Today", a weekday within six days of `now`, or a day and month. */
 export function formatDay(instant: Instant, now: Date, timeZone?: string): string {
-  const date = new Date(instant);
-  const dayDistance = Math.abs(differenceInCalendarDays(date, now));
+  const dayDistance = Math.abs(differenceInCalendarDays(instant, now));
   if (dayDistance > 6)
-    return date.toLocaleDateString(undefined, {
+    return formatInstant(instant, {
       day: 'numeric',
       month: 'short',
       year: dayDistance > 300 ? 'numeric' : undefined,
       timeZone,
     });
-  return formatDate(date, timeZone) === formatDate(now, timeZone)
+  return formatDate(instant, timeZone) === formatDate(now, timeZone)
     ? 'Today'
-    : date.toLocaleDateString(undefined, { weekday: 'short', timeZone });
+    : formatInstant(instant, { weekday: 'short', timeZone });
 }
 
 /** Returns text such as "in 2 days". */

@@ -70,6 +70,9 @@ export function useForm<Values extends FormikValues, Schema extends AnyObjectSch
     isSubmitting: formik.isSubmitting,
     hasUnsavedChanges: formik.dirty && !formik.isSubmitting,
     hasAttemptedSubmit: formik.submitCount > 0,
+    firstFieldError: Object.keys(initialValues)
+      .map((name) => bindField(name).error)
+      .find(Boolean),
     submitError,
     fields,
     setFields,

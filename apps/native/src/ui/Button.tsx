@@ -20,6 +20,7 @@ export interface ButtonProps {
   variant?: keyof typeof VARIANT_COLORS;
   size?: 'large' | 'small';
   icon?: IconName;
+  isIconOnly?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
   /** Shares the width of its row with its siblings. */
@@ -33,6 +34,7 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon,
+  isIconOnly,
   isBusy,
   isDisabled,
   isFlexible,
@@ -48,15 +50,19 @@ export function Button({
     >
       <ShapeBackground outline="button" fill={fill} stroke={stroke} />
       {isBusy && <ActivityIndicator color={colors[text]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} color={text} size={size === 'large' ? 24 : 18} />}
-      <Text
-        variant={size === 'large' ? 'button' : 'buttonSmall'}
-        color={text}
-        isCentered
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {icon && !isBusy && (
+        <Icon name={icon} color={text} size={size === 'large' || isIconOnly ? 24 : 18} />
+      )}
+      {!isIconOnly && (
+        <Text
+          variant={size === 'large' ? 'button' : 'buttonSmall'}
+          color={text}
+          isCentered
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

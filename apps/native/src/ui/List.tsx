@@ -61,6 +61,8 @@ export function List<Data, Item extends { id: string }>({
       onEndReached={onEndReached}
       onEndReachedThreshold={0.5}
       windowSize={7}
+      // Android would detach a scrolled-away header, and a detached map loses its markers.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -16,8 +16,9 @@ export function StepButtons({ label, value, min, max, step = 1, onChange }: Step
   return (
     <Row>
       <Button
-        label="−"
-        accessibilityLabel={`Decrease ${label}`}
+        icon="minus"
+        isIconOnly
+        label={`Decrease ${label}`}
         variant="outline"
         size="small"
         isFlexible
@@ -25,8 +26,9 @@ export function StepButtons({ label, value, min, max, step = 1, onChange }: Step
         onPress={() => onChange(Math.max(min, value - step))}
       />
       <Button
-        label="+"
-        accessibilityLabel={`Increase ${label}`}
+        icon="plus"
+        isIconOnly
+        label={`Increase ${label}`}
         variant="outline"
         size="small"
         isFlexible

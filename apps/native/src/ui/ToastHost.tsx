@@ -1,9 +1,10 @@
 import { colors, durationsMs, spacing } from '@jabstep/design-tokens';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToast } from '../lib/toast';
+import { IsAppCoveredContext } from './BottomSheet';
 import { Button, IconButton } from './Button';
 import { Row } from './Layout';
 import { Notice } from './Notice';
@@ -12,7 +13,8 @@ const TOAST_DURATION_MS = 5000;
 const HEADER_CLEARANCE = 64;
 
 export function ToastHost() {
-  const toast = useToast();
+  const isAppCovered = useContext(IsAppCoveredContext);
+  const toast = useToast((current) => (isAppCovered ? null : current));
   const { top } = useSafeAreaInsets();
 
   useEffect(() => hideToast, []);

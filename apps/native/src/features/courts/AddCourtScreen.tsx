@@ -8,7 +8,7 @@ import {
 import { useMemo } from 'react';
 import { useActionCaller, useSearchQuery, useTask } from '../../lib/data/actions';
 import { useDiscardGuard, useForm } from '../../lib/forms';
-import { useDeviceLocation } from '../../lib/location';
+import { requestPrecisePosition, useDeviceLocation } from '../../lib/location';
 import type { ScreenProps } from '../../lib/routes';
 import { useServices, type MapRegion } from '../../lib/services';
 import { useOwnPlayer } from '../../lib/session';
@@ -57,7 +57,7 @@ export function AddCourtScreen({ navigation }: ScreenProps<'AddCourt'>) {
   });
   useDiscardGuard(form.hasUnsavedChanges);
 
-  const { position, requestPosition } = useDeviceLocation();
+  const { position } = useDeviceLocation();
   const suggestedCourt = useSuggestedCourts().data?.courts[0];
   const mapCenter = position ?? suggestedCourt;
   const region = useMemo(
@@ -65,9 +65,11 @@ export function AddCourtScreen({ navigation }: ScreenProps<'AddCourt'>) {
     [mapCenter],
   );
   const positioning = useTask(async () => {
-    const currentPosition = await requestPosition();
+    const currentPosition = await requestPrecisePosition();
     if (!currentPosition)
-      throw new UserFacingError('Location is off for Jabstep. Tap the spot on the map instead.');
+      throw new UserFacingError(
+        'Your phone gave no precise location. Tap the spot on the map instead.',
+      );
     form.setFields(currentPosition);
   });
 

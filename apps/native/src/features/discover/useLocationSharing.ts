@@ -4,6 +4,7 @@ import {
   getGridCellCenter,
   getGridCellId,
   snapToGrid,
+  UserFacingError,
   type Audience,
 } from '@jabstep/shared';
 import { useEffect, useEffectEvent } from 'react';
@@ -20,7 +21,8 @@ export function useEnableLocation(): () => void {
   const { requestPosition } = useDeviceLocation();
   const { mutate: enableLocation } = useTask(async (locationVis: Audience) => {
     const position = await requestPosition();
-    if (!position) return;
+    if (!position)
+      throw new UserFacingError('Location was not allowed, so you see your home city.');
     await callAction('setPrivacy', { locationVis });
     if (locationVis !== 'only_me') await callAction('setLocation', snapToGrid(position));
   });

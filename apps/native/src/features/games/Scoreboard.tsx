@@ -25,10 +25,8 @@ export function Scoreboard({ view, streak = 0 }: { view: GameView; streak?: numb
     <Panel accent={isConfirmedWin ? 'win' : 'line'} isGlowing={isConfirmedWin}>
       <Row justify="space-between" gap="sm">
         <Text variant="label" color="dim">
-          {joinDetails(
-            court?.name,
-            `${formatDay(game.playedAt, now)} ${formatTime(game.playedAt)}`,
-          )}
+          {court && `${court.name}\n`}
+          {joinDetails(formatDay(game.playedAt, now), formatTime(game.playedAt))}
         </Text>
         <Row>
           {streak > 1 && <Tag label={formatStreak(streak)} color="ball" />}

@@ -19,7 +19,8 @@ export function AppLock({
   const { isLocked, isCovered, requestUnlock } = useAppLock(isEnabled);
   return (
     <IsAppCoveredContext value={isCovered}>
-      <Column isFlexible aria-hidden={isCovered}>
+      {/* A flattened view would reparent the native navigator each time `aria-hidden` changes. */}
+      <Column isFlexible collapsable={false} aria-hidden={isCovered}>
         {children}
       </Column>
       {isCovered && (

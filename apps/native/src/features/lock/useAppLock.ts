@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@jabstep/shared';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState, Keyboard } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform } from 'react-native';
 import { useServices, type DeviceLock } from '../../lib/services';
 
 const RELOCK_AFTER_MS = MINUTE_MS;
@@ -27,6 +27,13 @@ export function useAppLock(isEnabled: boolean | undefined) {
     if (!isLocked) return;
     Keyboard.dismiss();
     void requestUnlock();
+    if (Platform.OS !== 'android') return;
+    // The back button must not navigate the screens behind the lock.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
   }, [isLocked, requestUnlock]);
 
   useEffect(() => {

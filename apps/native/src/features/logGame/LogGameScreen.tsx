@@ -89,8 +89,6 @@ export function LogGameScreen({ route: { params }, navigation }: ScreenProps<'Lo
     if (id !== opponent?.id) navigation.replaceParams({ opponent: { id, displayName } });
   }
 
-  const ownField = form.fields.reporterScore;
-  const opponentField = form.fields.opponentScore;
   const opponentError = form.hasAttemptedSubmit && !opponent ? 'Pick your opponent.' : undefined;
   return (
     <Screen
@@ -108,7 +106,7 @@ export function LogGameScreen({ route: { params }, navigation }: ScreenProps<'Lo
           <HoldNotice />
         ) : (
           <>
-            <FieldError error={opponentError ?? ownField.error ?? opponentField.error} />
+            <FieldError error={opponentError} />
             <SubmitButton form={form} label={getSubmitLabel(form.values)} />
           </>
         )
@@ -122,8 +120,8 @@ export function LogGameScreen({ route: { params }, navigation }: ScreenProps<'Lo
       )}
       <ScoreEntry
         opponentName={opponent?.displayName ?? 'Opponent'}
-        ownField={ownField}
-        opponentField={opponentField}
+        ownField={form.fields.reporterScore}
+        opponentField={form.fields.opponentScore}
       />
       <Column>
         {preview?.matches.map((match) => (

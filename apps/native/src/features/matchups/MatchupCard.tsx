@@ -1,7 +1,7 @@
 import { spacing } from '@jabstep/design-tokens';
 import { calculateStakes, formatDistance, isEvenMatchup, type Matchup } from '@jabstep/shared';
 import { StyleSheet } from 'react-native';
-import { joinDetails } from '../../lib/format';
+
 import { useAppNavigation } from '../../lib/routes';
 import { useOwnPlayer } from '../../lib/session';
 import { Button } from '../../ui/Button';
@@ -21,10 +21,7 @@ export function MatchupCard({ matchup }: { matchup: Matchup }) {
     <Panel style={styles.panel}>
       <PlayerRow
         player={matchup}
-        subtitle={joinDetails(
-          describeBalance(winChance),
-          distanceKm === null ? `active in ${profile.homeCity}` : formatDistance(distanceKm),
-        )}
+        subtitle={`${describeBalance(winChance)},\n${distanceKm === null ? `in ${profile.homeCity}` : formatDistance(distanceKm)}`}
         actions={
           <Button
             label="Challenge"

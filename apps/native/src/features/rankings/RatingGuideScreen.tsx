@@ -30,7 +30,7 @@ const GUIDE_SECTIONS = [
   },
   {
     heading: 'Win chance',
-    text: 'Ratings creep up for those who play a lot. Win chances and matchups use a separate estimate that does not, so a lower-rated player can be the favourite.',
+    text: 'Ratings creep up for those who play a lot. Win chances and matchups use a separate estimate that does not, and that weighs how close your games were, so a lower-rated player can be the favourite.',
   },
 ];
 

@@ -71,6 +71,9 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
     auth: createFirebaseAuthClient(auth),
 
     async callAction<Name extends ActionName>(action: Name, input: ActionInput<Name>) {
+      // If a token refresh fails, the SDK calls without a token, which would look like a sign-out.
+      await auth.authStateReady();
+      await auth.currentUser?.getIdToken();
       // Serializing drops `undefined` fields, which the SDK would send as `null`.
       const { data } = await callApi({ action, input: serializeDates<unknown>(input) });
       return data as ActionResult<Name>;
