@@ -2,7 +2,13 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const UNTYPED_FILES = ['test/**', '**/*.test.{ts,tsx}', '*.config.{js,ts}', '**/*.{js,mjs,cjs}'];
+const UNTYPED_FILES = [
+  'test/**',
+  'bench/performance/**',
+  '**/*.test.{ts,tsx}',
+  '*.config.{js,ts}',
+  '**/*.{js,mjs,cjs}',
+];
 const APP_SOURCE = './apps/native/src';
 
 // `target` must not import from `from`.

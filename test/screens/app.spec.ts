@@ -5,9 +5,8 @@ import {
   createLocationOptions,
   expect,
   expectTexts,
-  fillFields,
   findControl,
-  tapControls,
+  performSteps,
   test,
   waitForActions,
 } from '../support/browser';
@@ -45,8 +44,7 @@ for (const { name, login, steps, text } of SCENARIOS) {
       login && { email: TEST_LOGINS[login] },
       login === 'regular' ? createLocationOptions(SAMPLE_CITY.center) : {},
     );
-    for (const step of steps)
-      await (step.field ? fillFields(page, { [step.field]: step.text }) : tapControls(page, step));
+    await performSteps(page, steps);
 
     await expectTexts(page, text);
     await waitForActions(page);

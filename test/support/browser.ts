@@ -39,6 +39,12 @@ export async function fillFields(page, textsByLabel) {
     await findControl(page, label).last().fill(text);
 }
 
+/** A step is the label of a control to tap, or `{ field, text }` to type. */
+export async function performSteps(page, steps) {
+  for (const step of steps)
+    await (step.field ? fillFields(page, { [step.field]: step.text }) : tapControls(page, step));
+}
+
 export async function expectTexts(page, ...texts) {
   for (const text of texts) await expect(findText(page, text)).toBeVisible();
 }
