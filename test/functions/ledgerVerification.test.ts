@@ -1,32 +1,28 @@
 import { execa } from 'execa';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { detectPlantedErrors, PLANTED_ERRORS } from '../../bench/faults/plantedErrors';
-import { setModeratorRole } from '../../functions/src/moderation/moderators';
 import { formatMismatch } from '../../scripts/verifyLedger/mismatch';
 import { verifyLedger } from '../../scripts/verifyLedger/verifyLedger';
-import { createAccount, createPlayers, logGame, playConfirmedGame } from '../support/actions';
+import { createPlayers, logGame, playConfirmedGame } from '../support/actions';
+import { createModerator, disputeNewGame, upholdNewReport } from '../support/consoleActions';
 import { database, readDocument } from '../support/database';
 
-const note = 'Checked with both players.';
 let winner, loser, gameIds, reportId;
 
 /** Four games in a day, one of them reversed, a dispute of each outcome and an upheld report. */
 beforeAll(async () => {
   [winner, loser] = await createPlayers(2);
-  const moderator = await createAccount();
-  await setModeratorRole(moderator.id, true, new Date());
+  const moderator = await createModerator();
   gameIds = [];
   while (gameIds.length < 4) {
     gameIds.push(await playConfirmedGame(winner, loser, { endorsements: ['handles'] }));
   }
-  await moderator.call('reverseGames', { gameIds: [gameIds[1]], note });
+  await moderator.decide('reverseGames', { gameIds: [gameIds[1]] });
   for (const outcome of ['confirmed', 'cancelled']) {
-    const gameId = await logGame(loser, winner);
-    await winner.call('disputeGame', { gameId, reason: 'Wrong score' });
-    await moderator.call('resolveDispute', { gameId, outcome, note });
+    const gameId = await disputeNewGame(loser, winner);
+    await moderator.decide('resolveDispute', { gameId, outcome });
   }
-  reportId = (await loser.call('reportPlayer', { playerId: winner.id, reason: 'spam' })).id;
-  await moderator.call('resolveReport', { reportId, outcome: 'upheld', note });
+  reportId = await upholdNewReport(moderator, loser, winner);
 });
 
 /** Overwrites `fields` until the current test ends. */
