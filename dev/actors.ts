@@ -6,6 +6,7 @@ import {
   type ActionName,
   type ActionResult,
 } from '@jabstep/shared';
+import { retry } from 'es-toolkit';
 import { adminAuth } from '../functions/src/account/users';
 import { executeAction } from '../functions/src/api/gate';
 import { TEST_PASSWORD } from './logins';
@@ -25,17 +26,22 @@ export interface PlayerActor extends Actor {
   name: string;
 }
 
+/** The emulator reports some lock timeouts with a code that the SDK does not retry. */
+function isEmulatorAbort(error: unknown): boolean {
+  return String(error).includes('Transaction is invalid or closed');
+}
+
 export function createActor(id: string, email: string): Actor {
   return {
     id,
     email,
     async call<Name extends ActionName>(action: Name, input = {}, now = new Date()) {
       const caller = { account: { uid: id, signedInAt: now }, ipAddress: '' };
-      return (await executeAction(
-        serializeDates({ action, input }),
-        caller,
-        now,
-      )) as ActionResult<Name>;
+      const sendRequest = () => executeAction(serializeDates({ action, input }), caller, now);
+      return (await retry(sendRequest, {
+        retries: 3,
+        shouldRetry: isEmulatorAbort,
+      })) as ActionResult<Name>;
     },
   };
 }

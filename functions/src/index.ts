@@ -4,7 +4,7 @@ export { expirePendingGames } from './games/expiry';
 export { sendGameReminders } from './games/reminders';
 export { settleConfirmedGame } from './games/settlementTrigger';
 export { deliverNewMail, retryUndeliveredMail } from './mail/outbox';
-export * from './moderation/functions';
+export { resumeModerationFollowUps } from './moderation/followUps';
 export { avatar } from './players/avatars';
 export { finishPastRuns } from './runs/lifecycle';
 export * from './signals/functions';

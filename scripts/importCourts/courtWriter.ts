@@ -1,5 +1,5 @@
 import { chunk, sortBy, uniq } from 'es-toolkit';
-import { courts, saveCourt } from '../../functions/src/courts/store';
+import { courts, deletedCourts, saveCourt } from '../../functions/src/courts/store';
 import { getTileId, listTileIds, tiles } from '../../functions/src/discover/tiles';
 import { runTransaction, type Transaction } from '../../functions/src/platform/transaction';
 import { registerCity } from '../../functions/src/players/cities';
@@ -23,11 +23,14 @@ async function indexExistingCourts(
 async function writeBatch(transaction: Transaction, batch: ImportedCourt[]): Promise<number> {
   const existingCourts = await indexExistingCourts(transaction, batch);
   const candidates = batch.filter((court) => !existingCourts.hasNeighbor(court));
-  await transaction.prefetch(candidates.map(({ id }) => courts.doc(id)));
+  await transaction.prefetch(
+    candidates.flatMap(({ id }) => [courts.doc(id), deletedCourts.doc(id)]),
+  );
   let addedCount = 0;
   for (const court of candidates) {
     // The id exists if an earlier import added this court and a moderator has since moved it.
     if (await transaction.get(courts.doc(court.id))) continue;
+    if (await transaction.get(deletedCourts.doc(court.id))) continue;
     await saveCourt(transaction, { ...court, createdAt: new Date() });
     addedCount++;
   }

@@ -18,6 +18,7 @@ import {
   playConfirmedGame,
   runJob,
 } from '../support/actions';
+import { createDispute, createModerator } from '../support/consoleActions';
 import {
   clearDatabase,
   dumpDatabase,
@@ -97,6 +98,20 @@ test('deletion winds up what the player shared with others', async () => {
   expect((await readDocument(`runs/${hostedRunId}`)).status).toBe('cancelled');
   expect((await readDocument(`runs/${joinedRunId}`)).attendeeIds).toEqual([friend.id]);
 });
+
+test.each(['before', 'after'])(
+  'a dispute decided %s the deletion keeps no reason',
+  async (order) => {
+    const { reporter, gameId } = await createDispute();
+    const moderator = await createModerator();
+    const steps = [
+      () => moderator.decide('resolveDispute', { gameId, outcome: 'confirmed' }),
+      () => reporter.call('deleteAccount'),
+    ];
+    for (const performStep of order === 'before' ? steps : steps.reverse()) await performStep();
+    expect((await readGame(gameId)).disputeReason).toBeNull();
+  },
+);
 
 test('deletion frees the name and the e-mail address', async () => {
   const player = await createPlayer();

@@ -174,6 +174,21 @@ describe('mergeGames', () => {
     expect(await readPlayer(loser)).toMatchObject({ rating: 984, losses: 1, credibility: 51 });
   });
 
+  test('names the same kept game to both players', async () => {
+    const [winner, loser] = await createPlayers(2);
+    const [winnerCopyId, loserCopyId] = [
+      await logGame(winner, loser),
+      await logGame(loser, winner, MIRRORED_SCORE),
+    ];
+    const firstResult = await winner.call('mergeGames', {
+      gameId: loserCopyId,
+      twinGameId: winnerCopyId,
+    });
+    expect(
+      await loser.call('mergeGames', { gameId: winnerCopyId, twinGameId: loserCopyId }),
+    ).toEqual(firstResult);
+  });
+
   test('refuses games with different scores', async () => {
     const [first, second] = await createPlayers(2);
     const input = {

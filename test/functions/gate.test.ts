@@ -3,6 +3,7 @@ import { omitBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { executeAction } from '../../functions/src/api/gate';
+import { consumeRateLimit } from '../../functions/src/platform/rateLimit';
 import {
   createAccount,
   createPlayer,
@@ -122,6 +123,19 @@ test('input over the size limit is refused', async () => {
   expect(await getRefusalReason(player.call('searchPlayers', { query: 'x'.repeat(40_000) }))).toBe(
     'input_too_large',
   );
+});
+
+test('the read limit is counted per caller and per window', async () => {
+  const { maxCalls, windowMs } = RATE_LIMITS.read;
+  const consumeAt = (caller, timeMs) =>
+    consumeRateLimit([caller], RATE_LIMITS.read, new Date(timeMs));
+  for (let callIndex = 0; callIndex < maxCalls; callIndex++)
+    expect(await consumeAt('first', 0)).toBe(true);
+  expect([
+    await consumeAt('first', 0),
+    await consumeAt('second', 0),
+    await consumeAt('first', windowMs),
+  ]).toEqual([false, true, true]);
 });
 
 test('a signed-out caller is refused past the rate limit, until the next window', async () => {

@@ -7,6 +7,7 @@ import {
   getIds,
   getRefusalReason,
 } from '../support/actions';
+import { createModerator } from '../support/consoleActions';
 import { readCollection, readDocument } from '../support/database';
 
 async function createInviteGroup() {
@@ -140,6 +141,24 @@ describe('membership', () => {
       { id: earlierMember.id, role: 'admin' },
       { id: laterMember.id, role: 'member' },
     ]);
+  });
+
+  test('suspending the only admin promotes the longest-standing active member', async () => {
+    const [admin, suspendedMember, activeMember] = await createPlayers(3);
+    const groupId = await createGroup(admin, [suspendedMember, activeMember]);
+    const moderator = await createModerator();
+    for (const { id } of [suspendedMember, admin])
+      await moderator.decide('suspendPlayer', { playerId: id });
+    expect((await activeMember.call('getGroup', { groupId })).role).toBe('admin');
+  });
+
+  test('a member who blocks the admin stays on the admin’s list, without a name', async () => {
+    const { admin, member, groupId } = await createInviteGroup();
+    await member.call('blockPlayer', { playerId: admin.id });
+    expect((await admin.call('listGroupMembers', { groupId })).players[1]).toMatchObject({
+      id: member.id,
+      displayName: 'Unavailable player',
+    });
   });
 
   test('the last admin cannot demote themselves', async () => {

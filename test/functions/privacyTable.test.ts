@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
   addCourt,
+  addHoursToNow,
   createFriendship,
   createGroup,
   createPlayer,
@@ -22,7 +23,7 @@ const ROLES_BY_AUDIENCE = {
 const connectAs = setUpRules();
 const viewers = {};
 const gameIdsByViewer = new Map();
-let target, courtId, groupId, runId, thirdPartyGameId;
+let target, courtId, groupId, runId, tournamentId, thirdPartyGameId;
 
 beforeAll(async () => {
   target = viewers.self = await createPlayer();
@@ -38,6 +39,21 @@ beforeAll(async () => {
   runId = await createRun(host, { courtId });
   await target.call('joinRun', { runId });
   for (const viewer of Object.values(viewers)) await viewer.call('setLocation', LOCATION);
+  const schedule = {
+    courtId,
+    groupId,
+    startsAt: addHoursToNow(2).toISOString(),
+    startsOn: addHoursToNow(48).toISOString().slice(0, 10),
+    timeZone: 'UTC',
+  };
+  tournamentId = (
+    await host.call('createTournament', { ...schedule, name: 'League', format: 'round_robin' })
+  ).id;
+  for (const viewer of Object.values(viewers))
+    await viewer.call('enterTournament', { tournamentId });
+  await host.call('startTournament', { tournamentId });
+  for (const viewer of gameIdsByViewer.keys())
+    await viewer.call('createChallenge', { ...schedule, playerId: target.id });
   await createFriendship(target, viewers.friend);
   await viewers.blocker.call('blockPlayer', { playerId: target.id });
   await target.call('blockPlayer', { playerId: viewers.blocked.id });
@@ -45,6 +61,14 @@ beforeAll(async () => {
 
 async function findTarget(call, listName = 'players') {
   return (await call)[listName].find(({ id }) => id === target.id);
+}
+
+function containsTargetProfile(value) {
+  if (typeof value !== 'object' || value === null) return false;
+  return (
+    (value.id === target.id && Boolean(value.profile)) ||
+    Object.values(value).some(containsTargetProfile)
+  );
 }
 
 async function readProfile(viewer) {
@@ -57,6 +81,25 @@ async function readProfile(viewer) {
  * that must all admit the viewer. `isAboutOthers` marks reads that never include the viewer.
  */
 const PROBES = [
+  {
+    name: 'tournament',
+    settings: ['profileVis'],
+    probe: async (viewer) =>
+      containsTargetProfile(await viewer.call('getTournament', { tournamentId })),
+  },
+  {
+    name: 'home',
+    settings: ['profileVis'],
+    isAboutOthers: true,
+    probe: async (viewer) => containsTargetProfile(await viewer.call('getHome')),
+  },
+  {
+    name: 'challenge',
+    settings: ['profileVis'],
+    isAboutOthers: true,
+    probe: async (viewer) =>
+      containsTargetProfile(await viewer.call('listRuns', { scope: 'mine' })),
+  },
   {
     name: 'profile',
     settings: ['profileVis'],
@@ -191,6 +234,19 @@ test.each([
 ])('%s %o lists a stranger with %o: %s', async (action, input, settings, expected) => {
   await target.call('setPrivacy', { ...OPEN_SETTINGS, ...settings });
   expect(Boolean(await findTarget(viewers.stranger.call(action, input)))).toBe(expected);
+});
+
+test.each([
+  ['friends', true],
+  ['only_me', false],
+])("a friend's list and ranking show a profile set to %s: %s", async (profileVis, expected) => {
+  await target.call('setPrivacy', { profileVis });
+  for (const action of ['listFriends', 'getRankings']) {
+    expect(
+      containsTargetProfile(await viewers.friend.call(action, { scope: 'friends' })),
+      action,
+    ).toBe(expected);
+  }
 });
 
 test('a hidden profile keeps its name in search', async () => {

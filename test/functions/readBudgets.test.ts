@@ -31,8 +31,8 @@ async function expectWithinBudget(budget, callAction) {
   expect(readCount).toBeLessThanOrEqual(budget);
 }
 
-test('the gate reads the player, their block list and one rate counter', async () => {
-  expect((await countReads(() => subject.call('lookUpNames'))).readCount).toBe(3);
+test('the gate reads only the player and their block list', async () => {
+  expect((await countReads(() => subject.call('lookUpNames'))).readCount).toBe(2);
 });
 
 test.each([

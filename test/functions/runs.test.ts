@@ -101,6 +101,14 @@ describe('runs', () => {
     expect((await readDocument(`runs/${runId}`)).status).toBe('done');
   });
 
+  test('a host can find a finished run for a week', async () => {
+    const [host] = await createPlayers(1);
+    const runId = await createRun(host);
+    expect(
+      getIds((await host.call('listRuns', { scope: 'past' }, addHoursToNow(48))).runs),
+    ).toEqual([runId]);
+  });
+
   test('the average rating appears once three ratings are visible', async () => {
     const [host, second, third] = await createPlayers(3);
     const runId = await createRun(host);
@@ -178,6 +186,13 @@ describe('challenges', () => {
         invitee.call('answerChallenge', { runId, isAccepted: true }, addHoursToNow(2)),
       ),
     ).toBe('challenge_closed');
+  });
+
+  test('are closed by the sweep once lapsed', async () => {
+    const [challenger, invitee] = await createPlayers(2);
+    const runId = await sendChallenge(challenger, invitee);
+    await runJob(finishPastRuns, addHoursToNow(2));
+    expect((await readDocument(`runs/${runId}`)).isActive).toBe(false);
   });
 
   test('leave Home when declined', async () => {

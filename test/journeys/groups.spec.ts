@@ -47,6 +47,8 @@ test('two windows chat, with an unread dot and markup kept as text', async ({ op
 
   await tapControls(memberPage, 'Groups', /^Test Crew.*unread messages/, 'Chat · New messages');
   await expectTexts(memberPage, '<b>Six?</b>');
+  // The button reads "Chat" only once the messages are marked as read.
+  await tapControls(memberPage, 'Back', 'Chat');
   await sendMessage(memberPage, 'Seven');
   await tapControls(adminPage, /Seven$/, 'Delete message');
   await expectTexts(memberPage, 'Message deleted');

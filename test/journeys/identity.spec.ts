@@ -73,6 +73,19 @@ test('check 10, badge level: a fifth Lockdown endorsement shows bronze', async (
   await expectControls(page, 'Lockdown: Bronze');
 });
 
+test('a profile that the server refuses is erased from the phone', async ({ openApp }) => {
+  const [player, other] = await createPlayers(2);
+  await playConfirmedGame(player, other);
+  const page = await openApp(player);
+  await tapControls(page, /won 21–15/, /^Profile of/);
+  await expect.poll(() => readPhoneStorage(page)).toContain('getProfile');
+
+  await other.call('blockPlayer', { playerId: player.id });
+  await tapControls(page, 'Back', /^Profile of/);
+  await expectTexts(page, 'That player is not available.');
+  await expect.poll(() => readPhoneStorage(page)).not.toContain('getProfile');
+});
+
 test('blocking offers to leave a shared group', async ({ openApp }) => {
   const [player, other] = await createPlayers(2);
   await createGroup(other, [player]);

@@ -54,6 +54,18 @@ test('with location refused, Discover lists the home city', async ({ openApp }) 
   await expectTexts(page, neighbor.name, /Location was not allowed/);
 });
 
+test('the phone stores results for the latest position only', async ({ openApp }) => {
+  const page = await openApp(await createPlayer(), createLocationOptions({ lat: 45, lng: 0 }));
+  await tapControls(page, 'Discover');
+  await expect.poll(() => readPhoneStorage(page)).toContain('"lat":45,');
+
+  await page.context().setGeolocation({ latitude: 54, longitude: 0 });
+  await page.reload();
+  await tapControls(page, 'Discover');
+  await expect.poll(() => readPhoneStorage(page)).toContain('"lat":54,');
+  expect(await readPhoneStorage(page)).not.toContain('"lat":45,');
+});
+
 test('a rating filter narrows Discover', async ({ openApp }) => {
   const [player, neighbor] = await createPlayers(2, { homeCity: createEmptyCity().homeCity });
   await createFriendship(player, neighbor);

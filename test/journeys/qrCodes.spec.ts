@@ -103,4 +103,7 @@ test("a blocked player's code gets a plain message", async ({ openAppWithCamera 
   );
   await tapControls(page, 'QR code', 'Scan');
   await expectTexts(page, 'That player is not available.');
+
+  await tapControls(page, 'Back', 'Log game', "Scan opponent's code");
+  await expectTexts(page, 'That player is not available.');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_RADIUS_KM } from '@jabstep/shared';
 import type { Handler } from '../api/context';
-import { readTiles, sortByDistance } from '../discover/tiles';
+import { listCourtPins, readTiles } from '../discover/tiles';
 import { assertNoSlurs } from '../platform/slurFilter';
 import { runTransaction } from '../platform/transaction';
 import { registerCity } from '../players/cities';
@@ -30,10 +30,6 @@ export const findCourts: Handler<'findCourts'> = async ({ query, lat, lng }, { v
   if (lat === undefined || lng === undefined)
     return { courts: await readCityCourts(viewer.cityKey) };
   const tiles = await readTiles({ lat, lng }, MAX_RADIUS_KM);
-  const pins = sortByDistance(
-    tiles.flatMap((tile) => tile.courts),
-    { lat, lng },
-    MAX_RADIUS_KM,
-  );
+  const pins = listCourtPins(tiles, { lat, lng }, MAX_RADIUS_KM);
   return { courts: await readNearbyCourts(pins.slice(0, COURT_PAGE_SIZE)) };
 };

@@ -13,6 +13,13 @@ export type CourtFields = Omit<Court, 'cityKey' | 'searchKey' | 'searchPrefixes'
 
 export const courts = getCollection<Court>('courts');
 
+/** Tombstones by court id. `keptCourtId` is `null` if the court was removed instead of merged. */
+export const deletedCourts = getCollection<{
+  id: string;
+  name: string;
+  keptCourtId: string | null;
+}>('deletedCourts');
+
 /** Who has played a confirmed game at which court, for court rankings. */
 export const courtVisits = getCollection<{
   id: string;

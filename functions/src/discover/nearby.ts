@@ -13,7 +13,7 @@ import {
   type PlayerScan,
 } from './playerScan';
 import { describeDiscoveredPlayers, matchesFilters } from './results';
-import { readTiles, sortByDistance } from './tiles';
+import { listCourtPins, readTiles } from './tiles';
 
 const MAX_COURT_PINS = 2500;
 
@@ -44,11 +44,7 @@ export const discover: Handler<'discover'> = async (input, { viewer }) => {
       : scanPlayers(cells, position.player);
   }
 
-  const pins = sortByDistance(
-    tiles.flatMap((tile) => tile.courts),
-    center,
-    radiusKm,
-  );
+  const pins = listCourtPins(tiles, center, radiusKm);
   const remainingPins = pins.filter((pin) => position.court && isAtOrAfter(pin, position.court));
   const nextPin = remainingPins[COURT_PAGE_SIZE];
 

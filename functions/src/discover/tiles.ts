@@ -105,3 +105,11 @@ export async function removeCourtPin(transaction: Transaction, court: CourtPin):
     courts: tile.courts.filter(({ id }) => id !== court.id),
   });
 }
+
+export function listCourtPins(nearbyTiles: Tile[], center: Coordinates, radiusKm: number) {
+  return sortByDistance(
+    nearbyTiles.flatMap((tile) => tile.courts),
+    center,
+    radiusKm,
+  );
+}

@@ -1,7 +1,12 @@
 import { omit } from 'es-toolkit';
 import { courtVisits } from '../courts/store';
 import type { AccountDataProvider } from '../platform/accountData';
-import { deleteQueryResults, readDocument, readQuery } from '../platform/firestore';
+import {
+  deleteQueryResults,
+  readDocument,
+  readQuery,
+  updateQueryResults,
+} from '../platform/firestore';
 import { cancelPendingGames } from './cancellation';
 import { ledger, ratingHistories } from './ledger';
 import { getBadges, getHeadToHeads, queryPlayerGames } from './store';
@@ -24,6 +29,13 @@ export const gameAccountData: AccountDataProvider = {
 
   async deleteData(playerId, now) {
     await cancelPendingGames(playerId, now);
+    // A dispute reason is free text that may name either player.
+    await updateQueryResults(
+      queryPlayerGames(playerId)
+        .where('status', 'in', ['confirmed', 'cancelled'])
+        .orderBy('createdAt', 'desc'),
+      { disputeReason: null },
+    );
     await deleteQueryResults(courtVisits.where('playerId', '==', playerId));
   },
 };

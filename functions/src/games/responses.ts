@@ -77,14 +77,14 @@ export const withdrawGame: Handler<'withdrawGame'> = ({ gameId }, { viewer, now 
   });
 
 /** Both players logged the same game. The caller's own copy is kept and the other is cancelled. */
-export const mergeGames: Handler<'mergeGames'> = async (
-  { gameId, twinGameId },
-  { viewer, now },
-) => {
-  await runTransaction(async (transaction) => {
+export const mergeGames: Handler<'mergeGames'> = ({ gameId, twinGameId }, { viewer, now }) =>
+  runTransaction(async (transaction) => {
     const duplicate = await lockOwnGame(transaction, gameId, viewer.id, 'opponent');
     const ownCopy = await lockOwnGame(transaction, twinGameId, viewer.id, 'reporter');
-    if (duplicate.mergedGameId === ownCopy.id) return;
+    if (duplicate.mergedGameId === ownCopy.id) {
+      // The other player may have merged first, which kept their copy instead.
+      return { keptGameId: ownCopy.status === 'cancelled' ? duplicate.id : ownCopy.id };
+    }
     assertPending(duplicate, now);
     if (!isTwinGame(duplicate, ownCopy, now)) throw new Refusal('games_differ');
 
@@ -115,6 +115,5 @@ export const mergeGames: Handler<'mergeGames'> = async (
         now,
       );
     }
+    return { keptGameId: ownCopy.id };
   });
-  return { keptGameId: twinGameId };
-};

@@ -4,14 +4,9 @@ import { readPage } from '../platform/pagination';
 import { Refusal } from '../platform/refusal';
 import { runTransaction } from '../platform/transaction';
 import { loadPlayerCards } from '../privacy/lookup';
-import {
-  cleanUpAfterDeparture,
-  hasOtherAdmin,
-  MEMBER_PAGE_SIZE,
-  promoteMember,
-  removeMember,
-} from './membership';
+import { cleanUpAfterDeparture, MEMBER_PAGE_SIZE, removeMember } from './membership';
 import { getBanReference, getMembers, groupBans, lockGroupAsAdmin, readRole } from './store';
+import { hasActiveAdmin, promoteMember } from './succession';
 
 export const setGroupRole: Handler<'setGroupRole'> = (
   { groupId, playerId, role },
@@ -27,7 +22,7 @@ export const setGroupRole: Handler<'setGroupRole'> = (
       await promoteMember(transaction, groupId, playerId, now);
       return;
     }
-    if (!(await hasOtherAdmin(transaction, groupId, playerId))) throw new Refusal('last_admin');
+    if (!(await hasActiveAdmin(transaction, groupId, playerId))) throw new Refusal('last_admin');
     transaction.update(reference, { role });
   });
 

@@ -1,7 +1,6 @@
 import { MAX_GROUP_MEMBERS, MAX_GROUPS_PER_PLAYER, type GroupRole } from '@jabstep/shared';
 import { without } from 'es-toolkit';
 import type { Handler } from '../api/context';
-import { addNotification } from '../notifications/store';
 import { deleteQueryResults, readDocument } from '../platform/firestore';
 import { readPage } from '../platform/pagination';
 import { Refusal } from '../platform/refusal';
@@ -9,6 +8,7 @@ import { runTransaction, type Transaction } from '../platform/transaction';
 import { lockActivePlayer, players, savePlayer } from '../players/store';
 import { loadPlayerCards } from '../privacy/lookup';
 import { withdrawFromRuns } from '../runs/lifecycle';
+import { tournaments } from '../tournaments/store';
 import { withdrawFromTournaments } from '../tournaments/withdrawal';
 import { readInvitedGroupId } from './invites';
 import {
@@ -18,8 +18,10 @@ import {
   groupBans,
   groupInvites,
   groups,
+  readRole,
   readVisibleGroup,
 } from './store';
+import { ensureActiveAdmin } from './succession';
 
 export const MEMBER_PAGE_SIZE = 25;
 
@@ -38,26 +40,6 @@ export async function addMember(
   transaction.set(getMembers(groupId).doc(playerId), { groupId, playerId, role, joinedAt: now });
   transaction.update(groups.doc(groupId), { memberCount: group.memberCount + 1 });
   await savePlayer(transaction, playerId, { groupIds: [...groupIds, groupId] });
-}
-
-export async function hasOtherAdmin(
-  transaction: Transaction,
-  groupId: string,
-  playerId: string,
-): Promise<boolean> {
-  const admins = await transaction.query(getMembers(groupId).where('role', '==', 'admin').limit(2));
-  return admins.some(({ id }) => id !== playerId);
-}
-
-/** The transaction must have read the member's document. */
-export async function promoteMember(
-  transaction: Transaction,
-  groupId: string,
-  playerId: string,
-  now: Date,
-): Promise<void> {
-  transaction.update(getMembers(groupId).doc(playerId), { role: 'admin' });
-  await addNotification(transaction, playerId, { kind: 'group_promoted', subjectId: groupId }, now);
 }
 
 /** Call `cleanUpAfterDeparture` once the transaction has committed. */
@@ -80,11 +62,7 @@ export async function removeMember(
     return;
   }
   transaction.update(groups.doc(groupId), { memberCount: group.memberCount - 1 });
-  if (member.role === 'admin' && !(await hasOtherAdmin(transaction, groupId, playerId))) {
-    // The limit is 2 because the departing member, who is dropped from the result, may be first.
-    const [successor] = await transaction.query(members.orderBy('joinedAt').limit(2));
-    if (successor) await promoteMember(transaction, groupId, successor.id, now);
-  }
+  if (member.role === 'admin') await ensureActiveAdmin(transaction, groupId, now);
 }
 
 export async function cleanUpAfterDeparture(
@@ -102,6 +80,7 @@ export async function cleanUpAfterDeparture(
   await withdrawFromTournaments(playerId, groupId, now);
   if (group) return;
   await deleteQueryResults(getMessages(groupId));
+  await deleteQueryResults(tournaments.where('groupId', '==', groupId));
   await deleteQueryResults(groupBans.where('groupId', '==', groupId));
   await deleteQueryResults(groupInvites.where('groupId', '==', groupId));
 }
@@ -132,7 +111,10 @@ export const listGroupMembers: Handler<'listGroupMembers'> = async (
   { groupId, cursor },
   { viewer },
 ) => {
-  await readVisibleGroup(viewer, groupId);
+  const [viewerRole] = await Promise.all([
+    readRole(groupId, viewer.id),
+    readVisibleGroup(viewer, groupId),
+  ]);
   const { items, nextCursor } = await readPage(getMembers(groupId), {
     orderBy: 'role',
     pageSize: MEMBER_PAGE_SIZE,
@@ -145,7 +127,8 @@ export const listGroupMembers: Handler<'listGroupMembers'> = async (
   return {
     players: items
       .map(({ id, role }) => ({ ...getCard(id), role }))
-      .filter((card) => card.isAvailable),
+      // An admin keeps the anonymous row, so that blocking the admin does not prevent a removal.
+      .filter((card) => card.isAvailable || viewerRole === 'admin'),
     nextCursor,
   };
 };

@@ -10,7 +10,7 @@ import { findMatchups } from './matchups';
 
 const HOME_RUN_COUNT = 3;
 const HOME_MATCH_COUNT = 1;
-const HOME_CANDIDATES_PER_SIDE = 1;
+const HOME_MATCHUP_COUNT = 1;
 
 async function recordDailyActivity(viewer: Viewer, now: Date): Promise<void> {
   if (isWithinWindow(viewer.lastActiveAt, DAY_MS, now)) return;
@@ -22,8 +22,8 @@ export const getHome: Handler<'getHome'> = async (_input, { viewer, now }) => {
     readCityRank(viewer),
     listOwnNextRuns(viewer, HOME_RUN_COUNT, now),
     listUpcomingMatches(viewer, { limit: HOME_MATCH_COUNT }, now),
-    findMatchups(viewer, HOME_CANDIDATES_PER_SIDE, now),
+    findMatchups(viewer, HOME_MATCHUP_COUNT, now),
     recordDailyActivity(viewer, now),
   ]);
-  return { cityRank, runs, matches, matchups: matchups.slice(0, 1) };
+  return { cityRank, runs, matches, matchups };
 };

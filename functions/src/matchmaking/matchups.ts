@@ -7,7 +7,7 @@ import {
   type Matchup,
   type Player,
 } from '@jabstep/shared';
-import { sortBy } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 import type { Handler } from '../api/context';
 import { listTileIds } from '../discover/tiles';
 import { MAX_IN_VALUES, readDocument, readDocumentsById, readQuery } from '../platform/firestore';
@@ -36,10 +36,24 @@ function getVisibleDistanceKm(viewer: Viewer, player: Player): number | null {
   return distanceKm <= MAX_RADIUS_KM ? distanceKm : null;
 }
 
-/** Reads `candidatesPerSide` players above and below the viewer's skill, most even first. */
+/** Returns `null` unless `viewer` may know that `player` is nearby or in the same home city. */
+function describeMatchup(
+  viewer: Viewer,
+  player: Player | undefined,
+  winChance: number,
+): Matchup | null {
+  if (!player) return null;
+  const distanceKm = getVisibleDistanceKm(viewer, player);
+  const isInHomeCity = player.cityKey === viewer.cityKey && isListedInHomeCity(viewer, player);
+  return distanceKm !== null || isInHomeCity
+    ? { ...createVisibleCard(player), winChance, distanceKm }
+    : null;
+}
+
+/** Picks from the `matchupCount` players just above and just below the viewer's skill. */
 export async function findMatchups(
   viewer: Viewer,
-  candidatesPerSide: number,
+  matchupCount: number,
   now: Date,
 ): Promise<Matchup[]> {
   const tileIds = viewer.gridCellId
@@ -62,34 +76,35 @@ export async function findMatchups(
       pool
         .where('value', '>=', ownSkill)
         .orderBy('value')
-        .limit(candidatesPerSide + 1),
+        .limit(matchupCount + 1),
     ),
-    readQuery(pool.where('value', '<', ownSkill).orderBy('value', 'desc').limit(candidatesPerSide)),
+    readQuery(pool.where('value', '<', ownSkill).orderBy('value', 'desc').limit(matchupCount)),
   ]);
   const candidates = sortBy(
     neighbors.flat().filter(({ id }) => id !== viewer.id),
     [({ value }) => Math.abs(value - ownSkill)],
   );
-  const playersById = await readDocumentsById(
-    players,
-    candidates.map(({ id }) => id),
-  );
 
-  return candidates.flatMap(({ id, value }) => {
-    const player = playersById.get(id);
-    if (!player) return [];
-    const distanceKm = getVisibleDistanceKm(viewer, player);
-    const isInHomeCity = player.cityKey === viewer.cityKey && isListedInHomeCity(viewer, player);
-    if (distanceKm === null && !isInHomeCity) return [];
-    return [
-      { ...createVisibleCard(player), winChance: calculateWinChance(ownSkill, value), distanceKm },
-    ];
-  });
+  const matchups: Matchup[] = [];
+  // Later chunks are read only if the policy hid someone in an earlier one.
+  for (const candidateChunk of chunk(candidates, matchupCount)) {
+    const playersById = await readDocumentsById(
+      players,
+      candidateChunk.map(({ id }) => id),
+    );
+    matchups.push(
+      ...candidateChunk.flatMap(
+        ({ id, value }) =>
+          describeMatchup(viewer, playersById.get(id), calculateWinChance(ownSkill, value)) ?? [],
+      ),
+    );
+    if (matchups.length >= matchupCount) break;
+  }
+  return matchups.slice(0, matchupCount);
 }
 
 export const listMatchups: Handler<'listMatchups'> = async (_input, { viewer, now }) => {
-  const matchups = await findMatchups(viewer, 2 * LISTED_MATCHUP_COUNT, now);
-  return { players: matchups.slice(0, LISTED_MATCHUP_COUNT) };
+  return { players: await findMatchups(viewer, LISTED_MATCHUP_COUNT, now) };
 };
 
 export const previewGame: Handler<'previewGame'> = async ({ opponentId }, { viewer, now }) => {

@@ -1,20 +1,12 @@
 import { createSearchKey, type Court } from '@jabstep/shared';
 import type { ContextByAccess, Handler } from '../api/context';
-import { courts, deleteCourt, saveCourt, summarizeCourt } from '../courts/store';
-import { getCollection } from '../platform/firestore';
+import { courts, deleteCourt, deletedCourts, saveCourt, summarizeCourt } from '../courts/store';
 import { readPage } from '../platform/pagination';
 import { Refusal } from '../platform/refusal';
-import { runTransaction, type Transaction } from '../platform/transaction';
+import type { Transaction } from '../platform/transaction';
 import { registerCity } from '../players/cities';
-import { clearCourtReferences, relocateRuns, transferCourtReferences } from './courtReferences';
+import { decideWithFollowUp } from './followUps';
 import { PAGE_SIZE, recordDecision } from './store';
-
-/** Tombstones by court id. `keptCourtId` is `null` if the court was removed instead of merged. */
-export const deletedCourts = getCollection<{
-  id: string;
-  name: string;
-  keptCourtId: string | null;
-}>('deletedCourts');
 
 async function lockCourt(transaction: Transaction, courtId: string): Promise<Court> {
   const court = await transaction.get(courts.doc(courtId));
@@ -22,7 +14,6 @@ async function lockCourt(transaction: Transaction, courtId: string): Promise<Cou
   return court;
 }
 
-/** Does nothing if repeated, so that a retry can complete an interrupted update of references. */
 async function replaceWithTombstone(
   transaction: Transaction,
   { courtId, keptCourtId, note }: { courtId: string; keptCourtId: string | null; note: string },
@@ -52,33 +43,38 @@ export const updateCourt: Handler<'updateCourt'> = async (
   { courtId, note, ...details },
   context,
 ) => {
-  const updatedCourt = await runTransaction(async (transaction) => {
-    const court = await lockCourt(transaction, courtId);
-    recordDecision(
-      transaction,
-      { action: 'court_updated', subjectId: courtId, playerIds: [], note },
-      context,
-    );
-    await saveCourt(transaction, { ...court, ...details });
-    return transaction.getExisting(courts.doc(courtId));
-  });
-  await relocateRuns(courtId, updatedCourt);
+  await decideWithFollowUp(
+    { id: courtId, kind: 'court_change' },
+    context.now,
+    async (transaction) => {
+      const court = await lockCourt(transaction, courtId);
+      recordDecision(
+        transaction,
+        { action: 'court_updated', subjectId: courtId, playerIds: [], note },
+        context,
+      );
+      await saveCourt(transaction, { ...court, ...details });
+    },
+  );
   await registerCity(details.city);
 };
 
-export const mergeCourt: Handler<'mergeCourt'> = async (input, context) => {
-  if (input.courtId === input.keptCourtId)
-    throw new Refusal('invalid_input', { field: 'keptCourtId', message: 'Pick another court.' });
-  const keptCourt = await runTransaction(async (transaction) => {
-    await replaceWithTombstone(transaction, input, context);
-    return lockCourt(transaction, input.keptCourtId);
-  });
-  await transferCourtReferences(input.courtId, keptCourt);
-};
+export const mergeCourt: Handler<'mergeCourt'> = (input, context) =>
+  decideWithFollowUp(
+    { id: input.courtId, kind: 'court_change' },
+    context.now,
+    async (transaction) => {
+      if (input.courtId === input.keptCourtId)
+        throw new Refusal('invalid_input', {
+          field: 'keptCourtId',
+          message: 'Pick another court.',
+        });
+      await lockCourt(transaction, input.keptCourtId);
+      await replaceWithTombstone(transaction, input, context);
+    },
+  );
 
-export const removeCourt: Handler<'removeCourt'> = async (input, context) => {
-  await runTransaction((transaction) =>
+export const removeCourt: Handler<'removeCourt'> = (input, context) =>
+  decideWithFollowUp({ id: input.courtId, kind: 'court_change' }, context.now, (transaction) =>
     replaceWithTombstone(transaction, { ...input, keptCourtId: null }, context),
   );
-  await clearCourtReferences(input.courtId, context.now);
-};

@@ -5,6 +5,7 @@ import { settleGame } from '../games/settlement';
 import { games } from '../games/store';
 import { Refusal } from '../platform/refusal';
 import { runTransaction } from '../platform/transaction';
+import { players } from '../players/store';
 import { applyPenalty } from './penalties';
 import { addRuling, recordDecision } from './store';
 
@@ -42,6 +43,9 @@ export const resolveDispute: Handler<'resolveDispute'> = (input, context) =>
     }
 
     for (const playerId of game.playerIds) {
+      // Account deletion keeps the reason, which may name the player, only while the case is open.
+      const { status } = await transaction.getExisting(players.doc(playerId));
+      if (status === 'deleted') transaction.update(games.doc(gameId), { disputeReason: null });
       const otherPlayerId = getPerspective(game, playerId).opponentId;
       const credibilityDelta = playerId === penalizedId ? -DISPUTE_PENALTY : 0;
       await addRuling(

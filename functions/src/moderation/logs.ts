@@ -3,9 +3,8 @@ import { compact, uniq } from 'es-toolkit';
 import { crashReports } from '../account/crashReports';
 import { adminAuth } from '../account/users';
 import type { Handler } from '../api/context';
-import { courts } from '../courts/store';
+import { courts, deletedCourts } from '../courts/store';
 import { readDocumentsById } from '../platform/firestore';
-import { deletedCourts } from './courts';
 import { auditLog, queryAuditEntries, readNewestPage } from './store';
 import { loadPlayerLabels } from './views';
 

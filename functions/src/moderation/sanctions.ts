@@ -1,14 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { AuditAction, Player } from '@jabstep/shared';
 import type { ContextByAccess, Handler } from '../api/context';
-import { cancelPendingGames } from '../games/cancellation';
 import { Refusal } from '../platform/refusal';
 import { runTransaction, type Transaction } from '../platform/transaction';
 import { replaceAvatar } from '../players/avatars';
 import { claimName, releaseName } from '../players/names';
 import { players, savePlayer } from '../players/store';
-import { withdrawFromRuns } from '../runs/lifecycle';
-import { withdrawFromTournaments } from '../tournaments/withdrawal';
+import { decideWithFollowUp } from './followUps';
 import { syncHoldReview } from './penalties';
 import { addRuling, recordDecision } from './store';
 
@@ -31,20 +29,21 @@ function recordPlayerDecision(
   );
 }
 
-/** A repeated call logs nothing and reruns the withdrawals, which completes an interrupted one. */
-export const suspendPlayer: Handler<'suspendPlayer'> = async (input, context) => {
-  const { playerId, note } = input;
-  await runTransaction(async (transaction) => {
-    const player = await lockPlayer(transaction, playerId);
-    if (player.status === 'suspended') return;
-    recordPlayerDecision(transaction, 'player_suspended', input, context);
-    await savePlayer(transaction, playerId, { status: 'suspended', suspensionReason: note });
-    await syncHoldReview(transaction, playerId);
-  });
-  await cancelPendingGames(playerId, context.now);
-  await withdrawFromRuns(playerId, () => true, context.now);
-  await withdrawFromTournaments(playerId, null, context.now);
-};
+export const suspendPlayer: Handler<'suspendPlayer'> = (input, context) =>
+  decideWithFollowUp(
+    { id: input.playerId, kind: 'suspension' },
+    context.now,
+    async (transaction) => {
+      const { id: playerId, status } = await lockPlayer(transaction, input.playerId);
+      if (status === 'suspended') return;
+      recordPlayerDecision(transaction, 'player_suspended', input, context);
+      await savePlayer(transaction, playerId, {
+        status: 'suspended',
+        suspensionReason: input.note,
+      });
+      await syncHoldReview(transaction, playerId);
+    },
+  );
 
 export const reinstatePlayer: Handler<'reinstatePlayer'> = (input, context) =>
   runTransaction(async (transaction) => {

@@ -1,5 +1,4 @@
-import { deriveId } from '@jabstep/shared';
-import type { RateLimit } from '@jabstep/shared';
+import { deriveId, type RateLimit } from '@jabstep/shared';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getCollection, readDocument } from './firestore';
 
@@ -7,19 +6,34 @@ const rateCounters = getCollection<{ id: string; callCount: number; expiresAt: D
   'rateCounters',
 );
 
-/**
- * Counts one call against `key` in a fixed window and returns whether it is within `limit`.
- * Incrementing before reading keeps concurrent calls from exceeding the limit, without a lock.
- */
+let instanceWindow = { index: 0, callCountsById: new Map<string, number>() };
+
+function incrementInstanceCounter(id: string, windowIndex: number): number {
+  if (instanceWindow.index !== windowIndex)
+    instanceWindow = { index: windowIndex, callCountsById: new Map() };
+  const callCount = (instanceWindow.callCountsById.get(id) ?? 0) + 1;
+  instanceWindow.callCountsById.set(id, callCount);
+  return callCount;
+}
+
+/** Incrementing before reading keeps concurrent calls from exceeding a limit, without a lock. */
+async function incrementSharedCounter(id: string, expiresAt: Date): Promise<number> {
+  await rateCounters
+    .doc(id)
+    .set({ callCount: FieldValue.increment(1), expiresAt }, { merge: true });
+  return (await readDocument(rateCounters.doc(id)))?.callCount ?? 0;
+}
+
+/** Counts one call against `key` in a fixed window and returns whether it is within `limit`. */
 export async function consumeRateLimit(
   key: string[],
   limit: RateLimit,
   now: Date,
 ): Promise<boolean> {
   const windowIndex = Math.floor(now.getTime() / limit.windowMs);
-  const reference = rateCounters.doc(deriveId(...key, String(windowIndex)));
-  const expiresAt = new Date((windowIndex + 1) * limit.windowMs);
-  await reference.set({ callCount: FieldValue.increment(1), expiresAt }, { merge: true });
-  const counter = await readDocument(reference);
-  return (counter?.callCount ?? 0) <= limit.maxCalls;
+  const id = deriveId(...key, String(windowIndex));
+  const callCount = limit.isPerInstance
+    ? incrementInstanceCounter(id, windowIndex)
+    : await incrementSharedCounter(id, new Date((windowIndex + 1) * limit.windowMs));
+  return callCount <= limit.maxCalls;
 }

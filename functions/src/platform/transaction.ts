@@ -3,7 +3,7 @@ import type {
   Transaction as FirestoreTransaction,
   Query,
 } from 'firebase-admin/firestore';
-import { database, type Identified } from './firestore';
+import { database, scanQuery, type Identified } from './firestore';
 
 /**
  * A Firestore transaction whose writes are deferred until its callback returns. Firestore forbids
@@ -101,4 +101,21 @@ export function runTransaction<Result>(
     transaction.flushWrites();
     return result;
   });
+}
+
+/** Calls `update` with the current state of each result of `query`, in one transaction a page. */
+export async function updateEachResult<Data extends Identified>(
+  query: Query<Data>,
+  update: (transaction: Transaction, data: Data) => Promise<void> | void,
+): Promise<void> {
+  for await (const snapshots of scanQuery(query)) {
+    const references = snapshots.map(({ ref }) => ref);
+    await runTransaction(async (transaction) => {
+      await transaction.prefetch(references);
+      for (const reference of references) {
+        const data = await transaction.get(reference);
+        if (data) await update(transaction, data);
+      }
+    });
+  }
 }

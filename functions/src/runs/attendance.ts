@@ -17,7 +17,8 @@ export const joinRun: Handler<'joinRun'> = ({ runId }, { viewer, now }) =>
       readDocument(players.doc(run.hostId)),
       run.groupId ? readDocument(groups.doc(run.groupId)) : undefined,
     ]);
-    if (run.challenge || !canSeeRun(viewer, run, host, group)) throw new Refusal('run_not_found');
+    if (run.challenge || host?.status !== 'active' || !canSeeRun(viewer, run, group))
+      throw new Refusal('run_not_found');
     assertUpcoming(run, now);
     if (run.attendeeIds.includes(viewer.id)) return;
     if (run.minRating !== null && viewer.rating < run.minRating) {

@@ -1,10 +1,9 @@
-import { addMilliseconds, RUN_DURATION_MS } from '@jabstep/shared';
 import { without } from 'es-toolkit';
 import { addNotifications } from '../notifications/store';
-import { readQuery, scanQuery } from '../platform/firestore';
+import { readQuery } from '../platform/firestore';
 import { defineJob } from '../platform/schedule';
-import { runTransaction, type Transaction } from '../platform/transaction';
-import { getRunStatus, queryOwnUpcomingRuns, runs, saveRun, type Run } from './store';
+import { runTransaction, updateEachResult, type Transaction } from '../platform/transaction';
+import { getRunStatus, hasLapsed, queryOwnUpcomingRuns, runs, saveRun, type Run } from './store';
 
 /** Cancels `run` and notifies every participant except `actorId`. */
 export async function markRunCancelled(
@@ -52,18 +51,13 @@ export async function withdrawFromRuns(
   }
 }
 
-export const finishPastRuns = defineJob({ schedule: 'every 15 minutes' }, async (now) => {
-  const pastRuns = runs
+export const finishPastRuns = defineJob({ schedule: 'every 15 minutes' }, (now) => {
+  const startedRuns = runs
     .where('isActive', '==', true)
-    .where('startsAt', '<=', addMilliseconds(now, -RUN_DURATION_MS))
+    .where('startsAt', '<=', now)
     .orderBy('startsAt');
-  for await (const snapshots of scanQuery(pastRuns)) {
-    await runTransaction(async (transaction) => {
-      await transaction.prefetch(snapshots.map(({ ref }) => ref));
-      for (const { ref } of snapshots) {
-        const run = await transaction.getExisting(ref);
-        saveRun(transaction, { ...run, status: getRunStatus(run, now) });
-      }
-    });
-  }
+  return updateEachResult(startedRuns, (transaction, run) => {
+    if (run.isActive && (hasLapsed(run, now) || getRunStatus(run, now) === 'done'))
+      saveRun(transaction, { ...run, status: 'done' });
+  });
 });

@@ -1,8 +1,14 @@
-import { MAX_RADIUS_KM, type ActionInput, type RunSummary } from '@jabstep/shared';
+import {
+  addMilliseconds,
+  MAX_RADIUS_KM,
+  WEEK_MS,
+  type ActionInput,
+  type RunSummary,
+} from '@jabstep/shared';
 import { mean } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import type { Handler } from '../api/context';
-import { getTileId, readTiles, sortByDistance } from '../discover/tiles';
+import { getTileId, listCourtPins, readTiles } from '../discover/tiles';
 import { readVisibleGroup } from '../groups/store';
 import { MAX_IN_VALUES, readDocument, readQuery } from '../platform/firestore';
 import { readPage } from '../platform/pagination';
@@ -32,6 +38,13 @@ async function selectRunSource(
   switch (scope) {
     case 'mine':
       return { query: queryOwnUpcomingRuns(viewer.id, now) };
+    case 'past':
+      return {
+        query: runs
+          .where('hostId', '==', viewer.id)
+          .where('startsAt', '>', addMilliseconds(now, -WEEK_MS))
+          .where('startsAt', '<=', now),
+      };
     case 'my_groups':
       return viewer.groupIds.length > 0
         ? { query: upcomingRuns.where('groupId', 'in', viewer.groupIds) }
@@ -47,11 +60,7 @@ async function selectRunSource(
       if (lat === undefined || lng === undefined)
         return { query: upcomingRuns.where('cityKey', '==', viewer.cityKey) };
       const tiles = await readTiles({ lat, lng }, MAX_RADIUS_KM);
-      const pins = sortByDistance(
-        tiles.flatMap((tile) => tile.courts),
-        { lat, lng },
-        MAX_RADIUS_KM,
-      );
+      const pins = listCourtPins(tiles, { lat, lng }, MAX_RADIUS_KM);
       const tileIds = [...new Set(pins.map(getTileId))].slice(0, MAX_IN_VALUES);
       if (tileIds.length === 0) return null;
       return {
@@ -98,7 +107,8 @@ export const getRun: Handler<'getRun'> = async ({ runId }, { viewer, now }) => {
     summarizeVisibleRuns(viewer, [run], now),
     readPlayers(viewer, run.attendeeIds),
   ]);
-  if (!summary) throw new Refusal('run_not_found');
+  if (!summary || playersById.get(run.hostId)?.status === 'suspended')
+    throw new Refusal('run_not_found');
 
   const attendees = run.attendeeIds
     .flatMap((id) => playersById.get(id) ?? [])

@@ -1,23 +1,16 @@
-import type { Player, RunSummary } from '@jabstep/shared';
+import type { RunSummary } from '@jabstep/shared';
 import { courts, summarizeCourt } from '../courts/store';
 import { canSeeGroup, groups, type Group } from '../groups/store';
 import { readDocumentsById } from '../platform/firestore';
 import { readPlayers } from '../privacy/lookup';
-import { createPlayerCard, isAvailable } from '../privacy/policy';
+import { createPlayerCard } from '../privacy/policy';
 import type { Viewer } from '../privacy/viewer';
 import { getRunStatus, hasLapsed, type Run } from './store';
 
-export function canSeeRun(
-  viewer: Viewer,
-  run: Run,
-  host: Player | undefined,
-  group: Group | undefined,
-): boolean {
-  // Participants can still see that a deleted host's run was cancelled.
-  const isParticipant = run.participantIds.includes(viewer.id);
-  if (host?.status === 'deleted') return isParticipant;
-  if (!host || !isAvailable(viewer, host)) return false;
-  if (run.challenge) return isParticipant;
+/** A host's suspension or deletion cancels their runs, so lists need not read the host. */
+export function canSeeRun(viewer: Viewer, run: Run, group: Group | undefined): boolean {
+  if (viewer.blockedIds.has(run.hostId)) return false;
+  if (run.challenge) return run.participantIds.includes(viewer.id);
   return run.groupId === null || (group !== undefined && canSeeGroup(viewer, group));
 }
 
@@ -30,7 +23,7 @@ export async function summarizeVisibleRuns(
   const [playersById, courtsById, groupsById] = await Promise.all([
     readPlayers(
       viewer,
-      candidates.flatMap((run) => [run.hostId, run.challenge?.inviteeId ?? null]),
+      candidates.flatMap((run) => (run.challenge ? [run.hostId, run.challenge.inviteeId] : [])),
     ),
     readDocumentsById(
       courts,
@@ -48,14 +41,14 @@ export async function summarizeVisibleRuns(
     const { id, hostId, challenge, timeZone, capacity, minRating } = run;
     const court = courtsById.get(run.courtId);
     const group = run.groupId ? groupsById.get(run.groupId) : undefined;
-    if (!canSeeRun(viewer, run, playersById.get(hostId), group)) return [];
+    if (!canSeeRun(viewer, run, group)) return [];
     return [
       {
         id,
         timeZone,
         capacity,
         minRating,
-        host: getCard(hostId),
+        hostId,
         court: court ? summarizeCourt(court) : null,
         group: group ? { id: group.id, name: group.name } : null,
         startsAt: run.startsAt.toISOString(),

@@ -10,6 +10,7 @@ import { Refusal } from '../platform/refusal';
 import { runTransaction, type Transaction } from '../platform/transaction';
 import { players } from '../players/store';
 import { loadPlayerCards } from '../privacy/lookup';
+import { isAvailable } from '../privacy/policy';
 import { blockLists } from '../privacy/viewer';
 import { withdrawFromRuns } from '../runs/lifecycle';
 import { endFriendship } from './friends';
@@ -56,31 +57,31 @@ export const blockPlayer: Handler<'blockPlayer'> = async ({ playerId }, { viewer
   if (blockCount >= MAX_BLOCKS) throw new Refusal('block_limit');
 
   const pairId = createPairId(viewer.id, playerId);
-  const blockedPlayer = await runTransaction(async (transaction) => {
+  const sharedGroupIds = await runTransaction(async (transaction) => {
     const target = await transaction.get(players.doc(playerId));
     if (!target) throw new Refusal('player_unavailable');
-    transaction.set(getBlockReference(viewer.id, playerId), {
+    const reference = getBlockReference(viewer.id, playerId);
+    const wasUnavailable =
+      (await transaction.get(reference))?.wasUnavailable ?? !isAvailable(viewer, target);
+    transaction.set(reference, {
       blockerId: viewer.id,
       blockedId: playerId,
+      wasUnavailable,
       createdAt: now,
     });
     await syncBlockLists(transaction, viewer.id, playerId);
     await endFriendship(transaction, pairId);
-    for (const game of await transaction.query(
-      games.where('pairId', '==', pairId).where('status', '==', 'pending'),
-    )) {
+    const pendingGames = games.where('pairId', '==', pairId).where('status', '==', 'pending');
+    for (const game of await transaction.query(pendingGames)) {
       await cancelGame(transaction, game, 'unavailable', now);
       transaction.set(blockCancellations.doc(game.id), { blockerId: viewer.id, createdAt: now });
     }
-    return target;
+    return wasUnavailable ? [] : intersection(viewer.groupIds, target.groupIds);
   });
   await withdrawFromRuns(viewer.id, (run) => run.hostId === playerId, now);
   await withdrawFromRuns(playerId, (run) => run.hostId === viewer.id, now);
 
-  const sharedGroups = await readDocumentsById(
-    groups,
-    intersection(viewer.groupIds, blockedPlayer.groupIds),
-  );
+  const sharedGroups = await readDocumentsById(groups, sharedGroupIds);
   return { sharedGroups: [...sharedGroups.values()].map(({ id, name }) => ({ id, name })) };
 };
 
@@ -94,8 +95,13 @@ export const listBlockedPlayers: Handler<'listBlockedPlayers'> = async ({ cursor
     pageSize: BLOCK_PAGE_SIZE,
     cursor,
   });
-  const blockedIds = items.map((block) => block.blockedId);
+  const nameableIds = items
+    .filter((block) => !block.wasUnavailable)
+    .map((block) => block.blockedId);
   // The blocker needs a name and an avatar to choose whom to unblock, and gets nothing more.
-  const getCard = await loadPlayerCards({ ...viewer, blockedIds: new Set() }, blockedIds);
-  return { players: blockedIds.map((id) => ({ ...getCard(id), profile: null })), nextCursor };
+  const getCard = await loadPlayerCards({ ...viewer, blockedIds: new Set() }, nameableIds);
+  return {
+    players: items.map(({ blockedId }) => ({ ...getCard(blockedId), profile: null })),
+    nextCursor,
+  };
 };

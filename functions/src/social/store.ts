@@ -15,6 +15,8 @@ interface Block {
   id: string;
   blockerId: string;
   blockedId: string;
+  /** Whether the blocker already could not see the player. Blocking back must reveal nothing. */
+  wasUnavailable: boolean;
   createdAt: Date;
 }
 

@@ -1,10 +1,10 @@
 import { withdrawTournamentEntry } from '@jabstep/shared';
 import type { Handler } from '../api/context';
-import { groups, lockGroupAsAdmin } from '../groups/store';
-import { deleteQueryResults, readDocument, readQuery } from '../platform/firestore';
+import { lockGroupAsAdmin } from '../groups/store';
+import { readQuery } from '../platform/firestore';
 import { runTransaction } from '../platform/transaction';
 import { changeAsMember, commitTournament, lockTournament } from './changes';
-import { queryPlayerTournaments, tournaments } from './store';
+import { queryPlayerTournaments } from './store';
 
 export const withdrawFromTournament: Handler<'withdrawFromTournament'> = (input, context) =>
   changeAsMember(input.tournamentId, context, async (tournament, transaction) => {
@@ -16,7 +16,7 @@ export const withdrawFromTournament: Handler<'withdrawFromTournament'> = (input,
 
 /**
  * Withdraws the player from the unfinished tournaments of `groupId`, or of all groups if it is
- * `null`. If the group was deleted with its last member, its tournaments are deleted too.
+ * `null`.
  */
 export async function withdrawFromTournaments(
   playerId: string,
@@ -35,6 +35,4 @@ export async function withdrawFromTournaments(
       await commitTournament(transaction, tournament, { now });
     });
   }
-  if (groupId && !(await readDocument(groups.doc(groupId))))
-    await deleteQueryResults(tournaments.where('groupId', '==', groupId));
 }

@@ -25,6 +25,7 @@ export * from './players/actions';
 export * from './players/model';
 export * from './runs/actions';
 export * from './runs/model';
+export * from './signals';
 export * from './social/actions';
 export * from './social/model';
 export * from './text';

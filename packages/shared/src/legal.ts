@@ -1,9 +1,22 @@
+import { DISPUTE_PENALTY, REPORT_PENALTY } from './moderation/model';
+
 export const MINIMUM_AGE = 13;
 
 export interface LegalDocument {
   title: string;
   sections: { heading: string; text: string }[];
 }
+
+export const DELETION_CONSEQUENCES = [
+  {
+    heading: 'What is removed',
+    text: 'Your login, name, photo, city, location, friends, messages, group memberships and places in runs. Your pending games and the runs you host are cancelled.',
+  },
+  {
+    heading: 'What stays',
+    text: 'Past games stay in your opponents’ histories under "Former player", as do rating entries and moderation records. A reported message or a dispute’s reason is kept until its case closes.',
+  },
+];
 
 /** Shown in the app and served as web pages. Update `privacy` whenever stored data changes. */
 export const LEGAL_DOCUMENTS = {
@@ -61,7 +74,7 @@ export const LEGAL_DOCUMENTS = {
       },
       {
         heading: 'Your choices',
-        text: 'In Settings you can export your data as a file or delete your account. After deletion, past games, rating entries and moderation records remain under "Former player". A message that someone reported is kept until its case closes.',
+        text: 'In Settings you can export your data as a file or delete your account. After deletion, past games, rating entries and moderation records remain under "Former player". A reported message or a dispute’s reason is kept until its case closes.',
       },
     ],
   },
@@ -74,7 +87,7 @@ export const LEGAL_DOCUMENTS = {
       },
       {
         heading: 'Dispute honestly',
-        text: 'Dispute a result only when it is wrong. Losing a dispute costs 5 credibility, and an upheld report costs 10.',
+        text: `Dispute a result only when it is wrong. Losing a dispute costs ${DISPUTE_PENALTY} credibility, and an upheld report costs ${REPORT_PENALTY}.`,
       },
       {
         heading: 'Respect the other player',
@@ -97,14 +110,7 @@ export const LEGAL_DOCUMENTS = {
         heading: 'Without the app',
         text: 'Write to support from the e-mail address of your account and ask us to delete it.',
       },
-      {
-        heading: 'What is removed',
-        text: 'Your login, name, photo, city, location, friends, messages, group memberships and places in runs. Your pending games and the runs you host are cancelled.',
-      },
-      {
-        heading: 'What stays',
-        text: 'Past games stay in your opponents’ histories under "Former player", as do rating entries and moderation records. A message that someone reported is kept until its case closes.',
-      },
+      ...DELETION_CONSEQUENCES,
     ],
   },
 } satisfies Record<string, LegalDocument>;

@@ -1,7 +1,7 @@
 import { idField } from './contract/fields';
 import { playerDetailsSchema } from './players/actions';
 
-export const APP_SCHEME = 'jabstep';
+const APP_SCHEME = 'jabstep';
 export const APP_ID = 'app.jabstep';
 
 export const LINK_KINDS = ['player', 'game', 'run', 'invite', 'tournament'] as const;

@@ -79,5 +79,5 @@ export function ChoiceField<Value extends string>({
 
 const styles = StyleSheet.create({
   choices: { rowGap: spacing.sm },
-  chip: { flexGrow: 1, paddingHorizontal: spacing.md + 2 },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

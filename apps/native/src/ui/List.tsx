@@ -6,7 +6,7 @@ import type { Loadable } from '../lib/data/live';
 import { LinkButton } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column } from './Layout';
-import { getUsableData, QueryFallback, Skeleton } from './QueryView';
+import { QueryFallback, Skeleton } from './QueryView';
 
 const MIN_FILLED_ROW_COUNT = 10;
 const MAX_AUTOMATIC_PAGES = 5;
@@ -32,7 +32,7 @@ export function List<Data, Item extends { id: string }>({
   onEndReached,
 }: ListProps<Data, Item>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const data = getUsableData(query);
+  const data = query.data;
   const items = data === undefined ? [] : getItems(data);
 
   async function refreshList() {

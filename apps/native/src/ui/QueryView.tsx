@@ -1,5 +1,5 @@
 import { colors, spacing } from '@jabstep/design-tokens';
-import { describeError, getErrorCode, isFinalRefusal } from '@jabstep/shared';
+import { describeError, isFinalRefusal } from '@jabstep/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loadable } from '../lib/data/live';
@@ -22,12 +22,7 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
   );
 }
 
-/** Returns the data to show. Stored data is withheld once the server says that access has ended. */
-export function getUsableData<Data>({ data, error }: Loadable<Data>): Data | undefined {
-  return isFinalRefusal(error) || getErrorCode(error) === 'permission-denied' ? undefined : data;
-}
-
-/** The skeleton or the error of a query that has no usable data. */
+/** The skeleton or the error of a query that has no data. */
 export function QueryFallback({ query }: { query: Loadable<unknown> }) {
   if (!query.error) return <Skeleton />;
   const isRefused = isFinalRefusal(query.error);
@@ -49,7 +44,7 @@ export function QueryView<Data>({
   query: Loadable<Data>;
   children: (data: Data) => ReactNode;
 }) {
-  const data = getUsableData(query);
+  const data = query.data;
   return data === undefined ? <QueryFallback query={query} /> : children(data);
 }
 

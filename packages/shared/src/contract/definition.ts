@@ -13,11 +13,13 @@ export type AccessLevel = 'public' | 'account' | 'player' | 'moderator';
 export interface RateLimit {
   maxCalls: number;
   windowMs: number;
+  /** Counted in each server instance's memory, so that a call costs no Firestore write. */
+  isPerInstance?: boolean;
 }
 
 /** Limits apply per caller and per action. */
 export const RATE_LIMITS = {
-  read: { maxCalls: 600, windowMs: 10 * MINUTE_MS },
+  read: { maxCalls: 600, windowMs: 10 * MINUTE_MS, isPerInstance: true },
   frequentWrite: { maxCalls: 300, windowMs: 10 * MINUTE_MS },
   write: { maxCalls: 120, windowMs: HOUR_MS },
   rareWrite: { maxCalls: 30, windowMs: DAY_MS },

@@ -1,4 +1,3 @@
-export * from '../signals';
 export * from './actions';
 export * from './model';
 export * from './views';

@@ -69,7 +69,7 @@ export const runActions = {
     rateLimit: 'read',
     input: object({
       scope: createEnumField(
-        ['nearby', 'my_groups', 'mine', 'group', 'court'],
+        ['nearby', 'my_groups', 'mine', 'past', 'group', 'court'],
         'Pick which runs to show.',
       ),
       scopeId: optionalIdField,

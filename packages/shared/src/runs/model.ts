@@ -19,7 +19,7 @@ export interface RunHeadcount {
 
 export interface RunSummary {
   id: string;
-  host: PlayerCard;
+  hostId: string;
   /** `null` if a moderator removed the court. */
   court: CourtSummary | null;
   group: { id: string; name: string } | null;

@@ -1,4 +1,4 @@
-import { LEGAL_DOCUMENTS } from '@jabstep/shared';
+import { DELETION_CONSEQUENCES } from '@jabstep/shared';
 import { object, string } from 'yup';
 import type { Credentials } from '../../lib/backend/types';
 import { useForm } from '../../lib/forms';
@@ -10,10 +10,6 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { TextSections } from '../../ui/TextSections';
 import { PasswordField } from '../auth/CredentialFields';
 import { useForgetAccount } from './useForgetAccount';
-
-const CONSEQUENCE_SECTIONS = LEGAL_DOCUMENTS['delete-account'].sections.filter(({ heading }) =>
-  heading.startsWith('What'),
-);
 
 export function DeleteAccountScreen() {
   const { backend, device } = useServices();
@@ -50,7 +46,7 @@ export function DeleteAccountScreen() {
         color="ball"
         message={`This cannot be undone. ${hasPassword ? 'Enter your password' : 'Sign in with Google again'} to confirm that it is you.`}
       />
-      <TextSections sections={CONSEQUENCE_SECTIONS} />
+      <TextSections sections={DELETION_CONSEQUENCES} />
       {hasPassword && <PasswordField {...form.fields.password} />}
     </Screen>
   );

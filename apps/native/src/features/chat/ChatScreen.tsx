@@ -4,12 +4,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { FlatList, StyleSheet } from 'react-native';
 import { usePlayerCards } from '../../lib/data/names';
+import { useMarkAsRead } from '../../lib/data/readMarks';
 import { formatDate } from '../../lib/format';
 import { showMenu } from '../../lib/menu';
 import type { ScreenProps } from '../../lib/routes';
 import { useOwnPlayer, useSession } from '../../lib/session';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/Layout';
+import { InlineError } from '../../ui/Notice';
 import { QueryView, Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -25,7 +27,8 @@ function MemberChat({ route, navigation }: ScreenProps<'Chat'>) {
     useChatMessages(groupId);
   const { unsentMessages, sendingClientIds, sendMessage, discardMessage } =
     useUnsentMessages(groupId);
-  const authorsById = usePlayerCards(
+  useMarkAsRead(groupId, messages[0]?.createdAt);
+  const { cardsById: authorsById, ...authorsQuery } = usePlayerCards(
     messages.map(({ authorId }) => authorId).filter((id) => id !== uid),
   );
   // A message stays hidden until its author is known not to be blocked.
@@ -101,6 +104,7 @@ function MemberChat({ route, navigation }: ScreenProps<'Chat'>) {
         renderItem={({ item, index }) => renderMessage(item, visibleMessages[index + 1])}
         ListHeaderComponent={
           <Column>
+            <InlineError error={authorsQuery.error} onRetry={authorsQuery.refetch} />
             {undeliveredMessages.map((message) => (
               <UnsentBubble
                 key={message.clientId}
@@ -112,7 +116,9 @@ function MemberChat({ route, navigation }: ScreenProps<'Chat'>) {
             ))}
           </Column>
         }
-        ListFooterComponent={isLoadingOlder ? <Skeleton rowCount={1} /> : null}
+        ListFooterComponent={
+          isLoadingOlder || authorsQuery.isPending ? <Skeleton rowCount={1} /> : null
+        }
         onEndReached={loadOlderMessages}
         onEndReachedThreshold={0.5}
         windowSize={7}

@@ -31,7 +31,7 @@ export function useEnableLocation(): () => void {
     showMenu({
       title: 'Who can see you?',
       message:
-        'Your location finds players, courts and runs near you. It is rounded to about 500 m before it leaves your phone, and only read while the app is open. With Only me, you can look around and nothing is stored.',
+        'Your location finds players, courts and runs near you. It is rounded to about 500 m before it leaves your phone, and only read while the app is open. With Only me, you can look around and we keep no position.',
       cancelLabel: 'Not now',
       options: getEnumValues(AUDIENCE_LABELS).map((audience) => ({
         label: AUDIENCE_LABELS[audience],

@@ -1,4 +1,4 @@
-import { disputeGameSchema } from '@jabstep/shared';
+import { DISPUTE_PENALTY, disputeGameSchema } from '@jabstep/shared';
 import { useActionCaller } from '../../lib/data/actions';
 import { useDiscardGuard, useForm } from '../../lib/forms';
 import type { ScreenProps } from '../../lib/routes';
@@ -28,7 +28,7 @@ export function DisputeScreen({ route, navigation }: ScreenProps<'Dispute'>) {
       />
       <Notice
         icon="gavel"
-        message="A moderator decides. Whoever the ruling goes against loses 5 credibility. For a simple typo, ask your opponent to withdraw the game instead."
+        message={`A moderator decides. Whoever the ruling goes against loses ${DISPUTE_PENALTY} credibility. For a simple typo, ask your opponent to withdraw the game instead.`}
       />
     </Screen>
   );

@@ -78,10 +78,10 @@ export function ResultRow({
   );
 }
 
-export function GameRow({ game }: { game: StoredGame }) {
+export function GameRow({ game, showsCourt }: { game: StoredGame; showsCourt?: boolean }) {
   const navigation = useAppNavigation();
   const view = useGameView(game);
-  const { data: court } = useCourt(game.courtId);
+  const { data: court } = useCourt(showsCourt ? game.courtId : null);
   return (
     <ResultRow
       {...view}

@@ -1,6 +1,6 @@
-import { getErrorCode, type Game } from '@jabstep/shared';
+import type { Game } from '@jabstep/shared';
 import { useQueryClient } from '@tanstack/react-query';
-import { useLiveDocument } from '../../lib/data/live';
+import { isPermissionDenied, useLiveDocument } from '../../lib/data/live';
 import type { ScreenProps } from '../../lib/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryFallback } from '../../ui/QueryView';
@@ -26,7 +26,7 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
   const game = query.isLive ? query.data : (findCachedGame(queryClient, gameId) ?? query.data);
   if (game) return <LoadedGame game={game} />;
 
-  const isForeign = getErrorCode(query.error) === 'permission-denied';
+  const isForeign = isPermissionDenied(query.error);
   return (
     <Screen title="Game">
       {isForeign && (

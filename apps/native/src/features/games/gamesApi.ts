@@ -8,24 +8,24 @@ import {
   type Serialized,
 } from '@jabstep/shared';
 import type { QuerySpec } from '../../lib/backend/types';
-import { useLiveQuery } from '../../lib/data/live';
+import { useLiveQuery, type Loadable } from '../../lib/data/live';
 import { usePlayerCard } from '../../lib/data/names';
 import { useSession } from '../../lib/session';
 import { useNow } from '../../lib/useNow';
 
-export const MAX_GAMES_TO_CONFIRM = 20;
-const LATEST_GAME_COUNT = 4;
+const MAX_OPEN_GAMES = 50;
+const CLOSED_GAME_COUNT = 2;
 
 export type StoredGame = Serialized<Game>;
 
 export function createGamesQuery(
   playerId: string,
   limit: number,
-  filters: { opponentId?: string; status?: GameStatus } = {},
+  filters: { opponentId?: string; statuses?: GameStatus[] } = {},
 ): QuerySpec {
   const where: QuerySpec['where'] = [['playerIds', 'array-contains', playerId]];
   if (filters.opponentId) where.push(['pairId', '==', createPairId(playerId, filters.opponentId)]);
-  if (filters.status) where.push(['status', '==', filters.status]);
+  if (filters.statuses) where.push(['status', 'in', filters.statuses]);
   return { path: 'games', where, orderBy: 'createdAt', limit };
 }
 
@@ -33,22 +33,27 @@ export function createHeadToHeadsQuery(playerId: string, limit: number): QuerySp
   return { path: `players/${playerId}/headToHeads`, orderBy: 'lastPlayedAt', limit };
 }
 
-export function useLatestGames() {
-  return useLiveQuery<Game>(createGamesQuery(useSession().uid, LATEST_GAME_COUNT));
-}
-
-export function useGamesToConfirm(): StoredGame[] {
-  const now = useNow();
-  const { data = [] } = useLiveQuery<Game>({
-    path: 'games',
-    where: [
-      ['opponentId', '==', useSession().uid],
-      ['status', '==', 'pending'],
-    ],
-    orderBy: 'createdAt',
-    limit: MAX_GAMES_TO_CONFIRM,
-  });
-  return data.filter((game) => getEffectiveStatus(game, now) === 'pending');
+/** The player's pending and disputed games and their latest closed ones, newest first. */
+export function useLatestGames(): Loadable<StoredGame[]> {
+  const { uid } = useSession();
+  const openQuery = useLiveQuery<Game>(
+    createGamesQuery(uid, MAX_OPEN_GAMES, { statuses: ['pending', 'disputed'] }),
+  );
+  const closedQuery = useLiveQuery<Game>(
+    createGamesQuery(uid, CLOSED_GAME_COUNT, { statuses: ['confirmed', 'expired', 'cancelled'] }),
+  );
+  if (!openQuery.data) return openQuery;
+  if (!closedQuery.data) return closedQuery;
+  // A game that has just closed can be in both results for a moment. The closed copy wins.
+  const gamesById = new Map(
+    [...openQuery.data, ...closedQuery.data].map((game) => [game.id, game]),
+  );
+  return {
+    ...openQuery,
+    data: [...gamesById.values()].sort((first, second) =>
+      second.createdAt.localeCompare(first.createdAt),
+    ),
+  };
 }
 
 /** A game from the signed-in player's side, with its opponent's card and its effective status. */

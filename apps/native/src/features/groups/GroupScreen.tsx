@@ -7,7 +7,7 @@ import { useAppNavigation, type ScreenProps } from '../../lib/routes';
 import { Button, IconButton, LinkButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { Row } from '../../ui/Layout';
-import { getUsableData, QueryFallback } from '../../ui/QueryView';
+import { QueryFallback } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { RunList } from '../runs/RunList';
 import { TournamentList } from '../tournaments/TournamentList';
@@ -127,7 +127,7 @@ function LoadedGroup({ group }: { group: ActionResult<'getGroup'> }) {
 
 export function GroupScreen({ route }: ScreenProps<'Group'>) {
   const query = useActionQuery('getGroup', route.params);
-  const group = getUsableData(query);
+  const group = query.data;
   return group ? (
     <LoadedGroup group={group} />
   ) : (

@@ -29,7 +29,7 @@ export function GameHistoryList({ header, opponent, onOpponentChange }: GameHist
   const query = usePagedQuery<Game>(
     createGamesQuery(useSession().uid, PAGE_SIZE, {
       opponentId: opponent?.id,
-      status: status === 'all' ? undefined : status,
+      statuses: status === 'all' ? undefined : [status],
     }),
   );
   const isFiltered = status !== 'all' || opponent !== undefined;
@@ -38,7 +38,7 @@ export function GameHistoryList({ header, opponent, onOpponentChange }: GameHist
       <PagedList
         query={query}
         getItems={(page) => page}
-        renderItem={(game) => <GameRow game={game} />}
+        renderItem={(game) => <GameRow game={game} showsCourt />}
         header={
           <>
             {header}

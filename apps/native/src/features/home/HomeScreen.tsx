@@ -1,14 +1,17 @@
+import { getEffectiveStatus } from '@jabstep/shared';
 import { useActionQuery } from '../../lib/data/actions';
 import { useAppNavigation } from '../../lib/routes';
 import { useOwnPlayer } from '../../lib/session';
+import { useNow } from '../../lib/useNow';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/Layout';
+import { InlineError } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { GameRow } from '../games/GameRow';
-import { MAX_GAMES_TO_CONFIRM, useGamesToConfirm, useLatestGames } from '../games/gamesApi';
+import { useLatestGames } from '../games/gamesApi';
 import { InboxButton } from '../inbox/InboxButton';
 import { HoldNotice } from '../logGame/HoldNotice';
 import { useRecentOpponents } from '../logGame/useRecentOpponents';
@@ -23,22 +26,26 @@ import { UpNextSection } from './UpNextSection';
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const player = useOwnPlayer();
-  const gamesToConfirm = useGamesToConfirm();
+  const now = useNow();
   const latestGamesQuery = useLatestGames();
-  const { data: summary } = useActionQuery('getHome', {}, { isSilent: true });
+  const summaryQuery = useActionQuery('getHome', {}, { isSilent: true });
+  const summary = summaryQuery.data;
   // Stores the recent opponents now, so that Log Game has them without a connection.
   useRecentOpponents();
 
-  const latestGames = (latestGamesQuery.data ?? []).filter(
-    (game) => !gamesToConfirm.some(({ id }) => id === game.id),
+  const latestGames = latestGamesQuery.data ?? [];
+  const gamesToConfirm = latestGames.filter(
+    (game) => game.opponentId === player.id && getEffectiveStatus(game, now) === 'pending',
   );
-  const openGames = latestGames.filter((game) => game.resolvedAt === null);
+  const openGames = latestGames.filter(
+    (game) => game.resolvedAt === null && !gamesToConfirm.includes(game),
+  );
   const closedGames = latestGames.filter((game) => game.resolvedAt !== null);
   // A listener can deliver a game before its send resolves and takes it off the queue.
   const queuedGames = useQueuedGames().filter(
     ({ input }) => !latestGames.some((game) => game.clientId === input.clientId),
   );
-  const hasNoGames = latestGames.length + gamesToConfirm.length + queuedGames.length === 0;
+  const hasNoGames = latestGames.length + queuedGames.length === 0;
   const historyLink = { label: 'History', onPress: () => navigation.push('History', {}) };
 
   return (
@@ -63,9 +70,7 @@ export function HomeScreen() {
         <QueuedGameCard key={item.input.clientId} item={item} />
       ))}
       {gamesToConfirm.length > 0 && (
-        <Section
-          title={`To confirm · ${gamesToConfirm.length}${gamesToConfirm.length === MAX_GAMES_TO_CONFIRM ? '+' : ''}`}
-        >
+        <Section title={`To confirm · ${gamesToConfirm.length}`}>
           <Column gap="sm">
             {gamesToConfirm.map((game) => (
               <ConfirmationCard key={game.id} game={game} />
@@ -80,6 +85,7 @@ export function HomeScreen() {
           ))}
         </Section>
       )}
+      <InlineError error={summaryQuery.error} onRetry={summaryQuery.refetch} />
       {summary && <UpNextSection summary={summary} />}
       {hasNoGames && (
         <QueryView query={latestGamesQuery}>

@@ -1,4 +1,4 @@
-import { logGameSchema, type BadgeKey } from '@jabstep/shared';
+import { logGameSchema, REFUSAL_MESSAGES, type BadgeKey } from '@jabstep/shared';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useActionQuery } from '../../lib/data/actions';
@@ -45,12 +45,21 @@ function getSubmitLabel({ reporterScore, opponentScore }: LogGameValues): string
   return `Submit · You ${reporterScore > opponentScore ? 'won' : 'lost'} ${formatScore(reporterScore, opponentScore)}`;
 }
 
+function getOpponentError(
+  opponent: (NamedPlayer & { isAvailable?: boolean }) | undefined,
+): string | undefined {
+  if (!opponent) return 'Pick your opponent.';
+  return opponent.isAvailable === false ? REFUSAL_MESSAGES.player_unavailable : undefined;
+}
+
 export function LogGameScreen({ route: { params }, navigation }: ScreenProps<'LogGame'>) {
   const { tournamentMatchId, challengeId } = params;
   const { heldAt } = useOwnPlayer();
   const queue = useGameQueue();
   const returnHome = useReturnHome();
-  const opponent = usePlayerCard(params.opponent?.id ?? null) ?? params.opponent;
+  const opponentCard = usePlayerCard(params.opponent?.id ?? null);
+  const opponent = opponentCard ?? params.opponent;
+  const opponentError = getOpponentError(opponent);
   const { data: preview } = useActionQuery(
     'previewGame',
     opponent ? { opponentId: opponent.id } : null,
@@ -68,7 +77,7 @@ export function LogGameScreen({ route: { params }, navigation }: ScreenProps<'Lo
     schema: formSchema,
     initialValues,
     async onSubmit(values) {
-      if (!opponent) return;
+      if (!opponent || opponentError) return;
       await queue.enqueue(
         {
           ...values,
@@ -89,7 +98,6 @@ export function LogGameScreen({ route: { params }, navigation }: ScreenProps<'Lo
     if (id !== opponent?.id) navigation.replaceParams({ opponent: { id, displayName } });
   }
 
-  const opponentError = form.hasAttemptedSubmit && !opponent ? 'Pick your opponent.' : undefined;
   return (
     <Screen
       title="Log game"
@@ -106,7 +114,7 @@ export function LogGameScreen({ route: { params }, navigation }: ScreenProps<'Lo
           <HoldNotice />
         ) : (
           <>
-            <FieldError error={opponentError} />
+            {(opponent ?? form.hasAttemptedSubmit) && <FieldError error={opponentError} />}
             <SubmitButton form={form} label={getSubmitLabel(form.values)} />
           </>
         )

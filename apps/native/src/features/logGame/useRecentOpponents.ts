@@ -16,18 +16,18 @@ export function useRecentOpponents(): AvatarSubject[] {
       .map((item) => [item.input.opponentId, item.opponentName] as const)
       .reverse(),
   );
-  const { data: games = [] } = useLatestGames();
+  const { data: games } = useLatestGames();
+  const latestIds = new Set([
+    ...queuedNames.keys(),
+    ...(games ?? []).map((game) => getPerspective(game, uid).opponentId),
+  ]);
+  const needsEarlierOpponents = games !== undefined && latestIds.size < RECENT_OPPONENT_COUNT;
   const { data: headToHeads = [] } = useLiveQuery<HeadToHead>(
     createHeadToHeadsQuery(uid, RECENT_OPPONENT_COUNT),
+    needsEarlierOpponents,
   );
-  const opponentIds = [
-    ...new Set([
-      ...queuedNames.keys(),
-      ...games.map((game) => getPerspective(game, uid).opponentId),
-      ...headToHeads.map(({ id }) => id),
-    ]),
-  ];
-  const cardsById = usePlayerCards(opponentIds);
+  const opponentIds = [...new Set([...latestIds, ...headToHeads.map(({ id }) => id)])];
+  const { cardsById } = usePlayerCards(opponentIds);
 
   return opponentIds.flatMap((id): AvatarSubject[] => {
     const card = cardsById.get(id);

@@ -6,7 +6,7 @@ import type { NamedPlayer, ScreenProps } from '../../lib/routes';
 import { useSession } from '../../lib/session';
 import { Button, IconButton } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
-import { getUsableData, QueryFallback } from '../../ui/QueryView';
+import { QueryFallback } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { FriendButton } from '../friends/FriendButton';
 import { useBlockPlayer } from '../safety/useBlockPlayer';
@@ -21,7 +21,7 @@ function OtherProfile({ route, navigation }: ScreenProps<'Profile'>) {
   const query = useActionQuery('getProfile', { playerId });
   const card = usePlayerCard(playerId);
   const confirmBlock = useBlockPlayer(navigation.goBack);
-  const view = getUsableData(query);
+  const view = query.data;
   const player: NamedPlayer = {
     id: playerId,
     displayName: view?.displayName ?? card?.displayName ?? scannedName ?? 'Player',

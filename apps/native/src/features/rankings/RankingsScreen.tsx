@@ -7,7 +7,6 @@ import { IconButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { PagedList } from '../../ui/List';
 import { PlayerRow } from '../../ui/PlayerRow';
-import { getUsableData } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { OwnRankPanel } from './OwnRankPanel';
@@ -24,7 +23,7 @@ export function RankingsScreen({ route, navigation }: ScreenProps<'Rankings'>) {
   const { scope, scopeId, scopeName } = route.params;
   const { id: ownId, homeCity } = useOwnPlayer();
   const query = usePagedAction('getRankings', { scope, scopeId });
-  const firstPage = getUsableData(query)?.pages[0];
+  const firstPage = query.data?.pages[0];
   const podiumPlayers =
     firstPage?.players.slice(0, PODIUM_SIZE).filter(({ rank }) => rank <= PODIUM_SIZE) ?? [];
   const ownScopeName = scope === 'city' ? homeCity : 'My friends';

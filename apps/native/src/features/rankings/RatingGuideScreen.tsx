@@ -1,8 +1,10 @@
 import {
   calculateStakes,
   CREDIBILITY_HOLD_THRESHOLD,
+  DISPUTE_PENALTY,
   MAX_RATED_GAMES_PER_PAIR,
   PROVISIONAL_GAME_COUNT,
+  REPORT_PENALTY,
   STARTING_CREDIBILITY,
   STARTING_RATING,
 } from '@jabstep/shared';
@@ -22,7 +24,7 @@ const GUIDE_SECTIONS = [
   },
   {
     heading: 'Credibility',
-    text: `It starts at ${STARTING_CREDIBILITY} and rises by 1 with each confirmed game. Beating a player at 100 pays one and a half times the points; at 0, half. Losses are never scaled. A lost dispute costs 5, an upheld report 10, and below ${CREDIBILITY_HOLD_THRESHOLD} you cannot log games until a moderator has looked.`,
+    text: `It starts at ${STARTING_CREDIBILITY} and rises by 1 with each confirmed game. Beating a player at 100 pays one and a half times the points; at 0, half. Losses are never scaled. A lost dispute costs ${DISPUTE_PENALTY}, an upheld report ${REPORT_PENALTY}, and below ${CREDIBILITY_HOLD_THRESHOLD} you cannot log games until a moderator has looked.`,
   },
   {
     heading: 'Only confirmed games count',

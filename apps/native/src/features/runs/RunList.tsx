@@ -20,7 +20,7 @@ export function RunList({
       getItems={(page) => page.runs}
       renderItem={(run) => <RunRow run={run} />}
       header={header}
-      empty={{ icon: 'calendar-blank-outline', title: 'No runs planned', message: emptyMessage }}
+      empty={{ icon: 'calendar-blank-outline', title: 'No runs', message: emptyMessage }}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
   describeHeadcount,
   describeSkillRange,
   getCourtName,
+  isUpcoming,
 } from './runText';
 import { useLiveRun } from './useLiveRun';
 
@@ -22,7 +23,7 @@ export const RUN_STATUS_LABELS: Record<RunStatus, string> = {
 function PickupRunRow({ run: storedRun, onPress }: { run: RunSummary; onPress: () => void }) {
   const run = useLiveRun(storedRun);
   const statusLabel = run.status === 'open' ? undefined : RUN_STATUS_LABELS[run.status];
-  const isGoing = run.isAttending && run.status !== 'cancelled';
+  const isGoing = run.isAttending && isUpcoming(run);
   const tagLabel = isGoing ? 'Going' : statusLabel;
   return (
     <ScheduleRow
@@ -51,7 +52,8 @@ export function RunRow({ run }: { run: RunSummary }) {
       subtitle={joinDetails(describeChallengeStatus(run), getCourtName(run))}
       onPress={openRun}
       actions={
-        status === 'accepted' && (
+        status === 'accepted' &&
+        isUpcoming(run) && (
           <Button
             label="Log"
             accessibilityLabel={`Log challenge against ${opponent.displayName}`}

@@ -7,7 +7,7 @@ import { useSession } from '../../lib/session';
 import { useShareLink } from '../../lib/useShareLink';
 import { IconButton } from '../../ui/Button';
 import { PlayerRow } from '../../ui/PlayerRow';
-import { getUsableData, QueryFallback } from '../../ui/QueryView';
+import { QueryFallback } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SegmentedBar } from '../../ui/SegmentedBar';
@@ -24,7 +24,7 @@ import { useLiveRun } from './useLiveRun';
 function PickupRunView({ storedRun, refetch }: { storedRun: RunDetails; refetch: () => unknown }) {
   const run = useLiveRun(storedRun);
   const shareLink = useShareLink();
-  const isHost = useSession().uid === run.host.id;
+  const isHost = useSession().uid === run.hostId;
   const hiddenCount = storedRun.headcount - storedRun.attendees.length;
 
   useEffect(() => {
@@ -65,7 +65,7 @@ function PickupRunView({ storedRun, refetch }: { storedRun: RunDetails; refetch:
           <PlayerRow
             key={player.id}
             player={player}
-            tag={player.id === run.host.id && <Tag label="Host" color="win" />}
+            tag={player.id === run.hostId && <Tag label="Host" color="win" />}
           />
         ))}
       </Section>
@@ -81,7 +81,7 @@ function PickupRunView({ storedRun, refetch }: { storedRun: RunDetails; refetch:
 
 export function RunScreen({ route }: ScreenProps<'Run'>) {
   const query = useActionQuery('getRun', route.params);
-  const run = getUsableData(query);
+  const run = query.data;
   if (!run)
     return (
       <Screen title="Run">

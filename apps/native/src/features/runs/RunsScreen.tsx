@@ -8,11 +8,12 @@ import { Screen } from '../../ui/Screen';
 import { LocationPrompt } from '../discover/LocationPrompt';
 import { RunList } from './RunList';
 
-const SCOPE_LABELS = { nearby: 'Nearby', my_groups: 'My groups', mine: 'Going' };
+const SCOPE_LABELS = { nearby: 'Nearby', my_groups: 'Groups', mine: 'Going', past: 'Past' };
 const EMPTY_MESSAGES = {
   nearby: 'Be the one who gets it going: pick a court and a time.',
   my_groups: 'Runs posted by the admins of your groups show up here.',
   mine: 'Join a run nearby, or create your own.',
+  past: 'Runs you hosted in the last week show up here, ready to repeat.',
 };
 
 export function RunsScreen() {

@@ -15,7 +15,7 @@ import { useDiscardGuard, useForm } from '../../lib/forms';
 import { useAppNavigation, type ScreenProps } from '../../lib/routes';
 import { ChoiceField } from '../../ui/Choices';
 import { DateTimeField } from '../../ui/DateTimeField';
-import { getUsableData, QueryFallback } from '../../ui/QueryView';
+import { QueryFallback } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { StepperField } from '../../ui/Stepper';
 import { SubmitButton } from '../../ui/SubmitButton';
@@ -96,7 +96,7 @@ function TournamentForm({ groupId, draft }: { groupId: string; draft?: Tournamen
 export function TournamentFormScreen({ route }: ScreenProps<'TournamentForm'>) {
   const { groupId, tournamentId } = route.params;
   const query = useActionQuery('getTournament', tournamentId ? { tournamentId } : null);
-  const draft = getUsableData(query);
+  const draft = query.data;
   if (!tournamentId || draft) return <TournamentForm groupId={groupId} draft={draft} />;
   return (
     <Screen title="Edit tournament">

@@ -1,8 +1,4 @@
-import {
-  createZonedInstant,
-  TOURNAMENT_FORMAT_LABELS,
-  type TournamentDetails,
-} from '@jabstep/shared';
+import { TOURNAMENT_FORMAT_LABELS, type TournamentDetails } from '@jabstep/shared';
 import { formatTime, joinDetails } from '../../lib/format';
 import { Row } from '../../ui/Layout';
 import { Panel } from '../../ui/Panel';
@@ -12,8 +8,7 @@ import { Text } from '../../ui/Text';
 import { FORMAT_DESCRIPTIONS, formatCalendarDate, TOURNAMENT_STATUS_TAGS } from './tournamentText';
 
 export function TournamentOverview({ tournament }: { tournament: TournamentDetails }) {
-  const { format, startsOn, startTime, timeZone } = tournament;
-  const firstSlotStart = createZonedInstant(startsOn, startTime, timeZone);
+  const { format, startsOn, startTime } = tournament;
   return (
     <>
       <Panel>
@@ -30,7 +25,11 @@ export function TournamentOverview({ tournament }: { tournament: TournamentDetai
       </Panel>
       <StatTiles
         stats={[
-          { label: 'Tip-off', value: formatTime(firstSlotStart, timeZone), rail: 'action' },
+          {
+            label: 'Tip-off',
+            value: formatTime(`${startsOn}T${startTime}:00Z`, 'UTC'),
+            rail: 'action',
+          },
           { label: 'Match', value: `${tournament.matchMinutes} min`, rail: 'win' },
           { label: 'Hoops', value: tournament.hoopCount, rail: 'ball' },
         ]}

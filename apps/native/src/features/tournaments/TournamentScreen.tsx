@@ -1,11 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useActionQuery } from '../../lib/data/actions';
 import type { ScreenProps } from '../../lib/routes';
-import { useServices } from '../../lib/services';
 import { useShareLink } from '../../lib/useShareLink';
 import { IconButton } from '../../ui/Button';
-import { getUsableData, QueryFallback } from '../../ui/QueryView';
+import { QueryFallback } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { DraftActions } from './DraftActions';
 import { PlayersSection } from './PlayersSection';
@@ -13,14 +10,10 @@ import { TournamentSections } from './TournamentSections';
 
 export function TournamentScreen({ route }: ScreenProps<'Tournament'>) {
   const { tournamentId } = route.params;
-  const { notifier } = useServices();
+
   const shareLink = useShareLink();
   const query = useActionQuery('getTournament', { tournamentId });
-  const tournament = getUsableData(query);
-
-  // Clients cannot listen to a tournament, but a change to the viewer's matches or games notifies.
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => notifier.onMessage(() => void refetch()), [notifier, refetch]));
+  const tournament = query.data;
 
   if (!tournament) {
     return (

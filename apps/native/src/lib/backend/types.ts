@@ -23,7 +23,7 @@ export interface AuthClient {
 /** A Firestore query, newest first. It is plain data so that it can serve as a cache key. */
 export interface QuerySpec {
   path: string;
-  where?: [field: string, operator: '==' | 'array-contains', value: string][];
+  where?: [field: string, operator: '==' | 'array-contains' | 'in', value: string | string[]][];
   /** The timestamp field to sort by. */
   orderBy: string;
   limit: number;

@@ -35,22 +35,36 @@ function prepareQuery(query: StoredQuery): StoredQuery {
   };
 }
 
-function selectNewestWithinBudget(queries: StoredQuery[]): StoredQuery[] {
+function takeWithinBudget(queries: StoredQuery[]): StoredQuery[] {
   let characterCount = 0;
-  return queries
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter((query) => {
-      characterCount += JSON.stringify(query).length;
-      return characterCount <= MAX_CHARACTERS_PER_TIER;
-    });
+  return queries.filter((query) => {
+    characterCount += JSON.stringify(query).length;
+    return characterCount <= MAX_CHARACTERS_PER_TIER;
+  });
+}
+
+/** Keeps only the newest result per action that was read for a position, so no trail builds up. */
+function dropEarlierPositions(newestFirstQueries: StoredQuery[]): StoredQuery[] {
+  const locatedQueries = newestFirstQueries.filter(
+    ({ queryKey: [, , input] }) => (input as { lat?: number } | null)?.lat !== undefined,
+  );
+  return newestFirstQueries.filter(
+    (query) =>
+      !locatedQueries.includes(query) ||
+      query === locatedQueries.find(({ queryKey }) => queryKey[1] === query.queryKey[1]),
+  );
 }
 
 /** Action results have their own budget, so that they cannot evict the data behind Home. */
-export function serializeCache(client: PersistedClient): string {
-  const allQueries = client.clientState.queries.map(prepareQuery);
+function serializeCache(client: PersistedClient): string {
+  const allQueries = dropEarlierPositions(
+    client.clientState.queries
+      .map(prepareQuery)
+      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt),
+  );
   const queries = [
-    ...selectNewestWithinBudget(allQueries.filter(({ queryKey }) => queryKey[0] !== 'action')),
-    ...selectNewestWithinBudget(allQueries.filter(({ queryKey }) => queryKey[0] === 'action')),
+    ...takeWithinBudget(allQueries.filter(({ queryKey }) => queryKey[0] !== 'action')),
+    ...takeWithinBudget(allQueries.filter(({ queryKey }) => queryKey[0] === 'action')),
   ];
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }

@@ -17,6 +17,10 @@ export const OFFLINE_ERROR = Object.assign(new Error('The backend is unreachable
   code: 'unavailable',
 });
 
+export function isPermissionDenied(error: unknown): boolean {
+  return getErrorCode(error) === 'permission-denied';
+}
+
 /** The part of a react-query result that screens use. Listeners return the same shape. */
 export interface Loadable<Data> {
   data: Data | undefined;
@@ -44,7 +48,10 @@ function useListener<Data>(
         setOutcome({ error: null });
       },
       onStale: () => setOutcome({ error: OFFLINE_ERROR }),
-      onError: (error) => setOutcome({ error }),
+      onError(error) {
+        if (isPermissionDenied(error)) void queryClient.resetQueries({ queryKey, exact: true });
+        setOutcome({ error });
+      },
     }),
   );
   useEffect(() => {
@@ -57,7 +64,7 @@ function useListener<Data>(
   }, [sourceHash, isEnabled, retryCount]);
 
   const error = outcome?.error ?? null;
-  useReportStaleListener(error !== null && getErrorCode(error) !== 'permission-denied');
+  useReportStaleListener(error !== null && !isPermissionDenied(error));
   const isReconnecting = useIsReconnecting();
   return {
     data,

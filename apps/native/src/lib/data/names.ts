@@ -19,7 +19,7 @@ import type { Backend } from '../backend/types';
 import { useRequiredContext } from '../requiredContext';
 
 const NAME_STALE_TIME_MS = 3 * MINUTE_MS;
-const BATCH_WINDOW_MS = 15;
+const BATCH_WINDOW_MS = 30;
 
 export const PLAYER_CARDS_KEY = ['playerCard'];
 
@@ -78,12 +78,18 @@ export function usePlayerCardFetcher(): (playerId: string) => Promise<PlayerCard
   );
 }
 
-export function usePlayerCards(playerIds: string[]): Map<string, PlayerCard> {
+export function usePlayerCards(playerIds: string[]) {
   const loader = useNameLoader();
   const results = useQueries({
     queries: [...new Set(playerIds)].map((playerId) => createPlayerCardOptions(loader, playerId)),
   });
-  return new Map(results.flatMap(({ data }) => (data ? [[data.id, data]] : [])));
+  const unloadedResults = results.filter(({ data }) => data === undefined);
+  return {
+    cardsById: new Map(results.flatMap(({ data }) => (data ? [[data.id, data]] : []))),
+    isPending: unloadedResults.some(({ isFetching }) => isFetching),
+    error: unloadedResults.find(({ error }) => error)?.error,
+    refetch: () => Promise.all(unloadedResults.map(({ refetch }) => refetch())),
+  };
 }
 
 export function listCachedPlayerCards(queryClient: QueryClient): PlayerCard[] {

@@ -1,4 +1,4 @@
-import { getRefusal } from '@jabstep/shared';
+import { isFinalRefusal } from '@jabstep/shared';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -27,8 +27,10 @@ export function createQueryClient(): QueryClient {
     },
     queryCache: new QueryCache({
       onError(error, query) {
-        // Without stored data, or after a refusal, the screen itself shows the error.
-        if (query.state.data === undefined || query.meta?.isSilent || getRefusal(error)) return;
+        // Access has ended, so the stored copy must not resurface offline or after a restart.
+        if (isFinalRefusal(error)) query.setState({ data: undefined });
+        // Without stored data, the screen itself shows the error.
+        if (query.state.data === undefined || query.meta?.isSilent) return;
         showErrorToast(error, () => void queryClient.refetchQueries({ type: 'active' }));
       },
     }),
