@@ -10,6 +10,7 @@ import { BATCH_SIZE } from '../../scripts/importCourts/courtWriter';
 import { importCourts } from '../../scripts/importCourts/importCourts';
 import { parseOptions } from '../../scripts/importCourts/options';
 import { addCourt, createPlayer } from '../support/actions';
+import { createModerator } from '../support/consoleActions';
 import { clearDatabase, readCollection } from '../support/database';
 
 const RUCKER_CSV = 'name,lat,lng\nRucker Park,40.8296,-73.9362';
@@ -63,6 +64,14 @@ test('keeps the position of a court that was moved after its import', async () =
   await runTransaction((transaction) => saveCourt(transaction, { ...court, lat: 40.84 }));
   await runImport(RUCKER_CSV);
   expect(await readCollection('courts')).toMatchObject([{ lat: 40.84 }]);
+});
+
+test('does not restore a court that a moderator removed', async () => {
+  await runImport(RUCKER_CSV);
+  const [court] = await readCollection('courts');
+  await (await createModerator()).decide('removeCourt', { courtId: court.id });
+  await runImport(RUCKER_CSV);
+  expect(await readCollection('courts')).toEqual([]);
 });
 
 test('saves and reports every batch', async () => {

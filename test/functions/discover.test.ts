@@ -6,7 +6,7 @@ import { saveCourt } from '../../functions/src/courts/store';
 import { runTransaction } from '../../functions/src/platform/transaction';
 import { saveLocation } from '../../functions/src/players/location';
 import { buildNewPlayer, players as playerCollection } from '../../functions/src/players/store';
-import { createPlayer, getIds } from '../support/actions';
+import { addCourt, createPlayer, getIds } from '../support/actions';
 import { clearDatabase, database, overwritePlayer } from '../support/database';
 
 const AUDIENCES = ['everyone', 'everyone', 'everyone', 'friends'];
@@ -163,4 +163,14 @@ test('a cursor does not reveal the player on whom the page ended', async () => {
   await seedArea(createRandom(5), { lat: 40.7, lng: -74 }, viewer, 0);
   const { nextCursor } = await viewer.call('discoverHomeCity');
   expect(Buffer.from(nextCursor, 'base64url').toString()).not.toContain('player-');
+});
+
+test('court search lists matches in the home city first', async () => {
+  const player = await createPlayer();
+  const distantId = await addCourt(player, { name: 'A Cage', city: 'Elsewhere' });
+  const localId = await addCourt(player, { name: 'The Cage' });
+  expect(getIds((await player.call('findCourts', { query: 'cage' })).courts)).toEqual([
+    localId,
+    distantId,
+  ]);
 });

@@ -11,7 +11,7 @@ import {
 } from '../support/actions';
 import { createModerator } from '../support/consoleActions';
 import { readGame, readNotificationKinds, readPlayer } from '../support/database';
-import { createStartedTournament } from './tournamentSupport';
+import { createStartedTournament } from '../support/tournaments';
 
 async function createReportedFinal() {
   const tournament = await createStartedTournament('bracket', 2);

@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { announceTournamentResults } from '../../functions/src/tournaments/functions';
 import { createPlayer, getIds, getRefusalReason, runJob } from '../support/actions';
 import { overwritePlayer, readNotificationKinds } from '../support/database';
-import { createDraft, createStartedTournament, TOURNAMENT_DETAILS } from './tournamentSupport';
+import { createDraft, createStartedTournament, TOURNAMENT_DETAILS } from '../support/tournaments';
 
 describe('a draft', () => {
   test.each([

@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { getIds, getRefusalReason } from '../support/actions';
 import { createModerator } from '../support/consoleActions';
 import { overwritePlayer, readCollection, readDocument } from '../support/database';
-import { createDraft, createStartedTournament } from './tournamentSupport';
+import { createDraft, createStartedTournament } from '../support/tournaments';
 
 describe('a departing player', () => {
   test.each([

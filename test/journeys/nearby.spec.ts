@@ -16,7 +16,7 @@ import {
   tapControls,
   test,
 } from '../support/browser';
-import { createEmptyCity } from './steps';
+import { createEmptyCity, readPhoneStorage } from './steps';
 
 test("check 8, privacy: Only me takes a player out of another user's Discover", async ({
   openApp,

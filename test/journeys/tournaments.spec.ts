@@ -1,4 +1,4 @@
-import { createDraft, createStartedTournament } from '../functions/tournamentSupport';
+import { createDraft, createStartedTournament } from '../support/tournaments';
 import { createGroup, createPlayers } from '../support/actions';
 import {
   captureScreen,

@@ -67,7 +67,7 @@ describe('face unlock', () => {
 
 test('a render error is reported and offers a restart', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { crashReporter } = await renderApp('rookie', {
+  const { crashReporter } = await renderApp('rival', {
     backendOverrides: overridePlayer({ friendIds: null }),
   });
   await performSteps(['Me']);
@@ -77,8 +77,8 @@ test('a render error is reported and offers a restart', async () => {
 });
 
 test('a notification shows a toast that opens its subject', async () => {
-  const { notifier } = await renderApp('rookie');
-  await screen.findByText('No games yet');
+  const { notifier } = await renderApp('regular');
+  await screen.findByLabelText('Log game');
   act(() => notifier.deliver({ kind: 'game_logged', actorId: null, subjectId: 'queued-game' }));
   await performSteps(['View']);
   expect(await screen.findByText('Not here yet')).toBeOnTheScreen();

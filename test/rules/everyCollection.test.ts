@@ -76,6 +76,19 @@ test('the source scan finds both readable and server-only collections', () => {
   );
 });
 
+test.each(['notifications', 'crashReports', 'rateCounters', 'mailOutbox', 'groupInvites'])(
+  '%s has a TTL policy',
+  (collectionGroup) => {
+    const { fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
+    expect(fieldOverrides).toContainEqual({
+      collectionGroup,
+      fieldPath: 'expiresAt',
+      ttl: true,
+      indexes: [],
+    });
+  },
+);
+
 describe.each(listCollectionPaths())('%s', (pathTemplate) => {
   let collectionPath, documentPath, fields;
 

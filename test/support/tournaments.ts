@@ -1,5 +1,5 @@
 import { isMatchPlayer } from '@jabstep/shared';
-import { createGroup, createPlayers, logGame } from '../support/actions';
+import { createGroup, createPlayers, logGame } from './actions';
 
 export const TOURNAMENT_DETAILS = {
   name: 'Test Cup',
