@@ -39,7 +39,7 @@ export const SCENARIOS = [
     text: /^Jay Rook$/,
   },
   { name: 'discover-without-location', login: 'rookie', steps: ['Discover'], text: /^Jay Rook$/ },
-  { name: 'home', steps: [], text: /Best matchup/ },
+  { name: 'home', steps: [], text: /You beat Maya K/ },
   { name: 'inbox', steps: [/^Inbox/], text: /Sam W wants to be friends/ },
   { name: 'log-game', steps: ['Log game', 'Dre O', '21 points', '17 points'], text: /% to win/ },
   {

@@ -84,7 +84,7 @@ export function DiscoverMap({ center, radiusKm, players, courtPins }: DiscoverMa
       id: `${id}:${playerCount}`,
       location,
       label: `Cluster: ${joinDetails(playerCount > 0 && formatCount(playerCount, 'player'), courtCount > 0 && formatCount(courtCount, 'court'))}`,
-      content: <ClusterPin count={points.length} hasPlayers={playerCount > 0} />,
+      content: <ClusterPin playerCount={playerCount} courtCount={courtCount} />,
       onPress: () =>
         expansionRegion ? setTargetRegion(expansionRegion) : setStackedPoints(points),
     };

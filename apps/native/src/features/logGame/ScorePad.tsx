@@ -55,7 +55,7 @@ export function ScorePad({
         onPress={() => setRange(otherRange)}
         style={[styles.key, styles.rangeKey]}
       >
-        <Text variant="strong" color="action">
+        <Text variant="key" color="action">
           {otherRange.first}–{otherRange.last}
         </Text>
       </Touchable>

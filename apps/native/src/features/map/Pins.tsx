@@ -24,15 +24,35 @@ export function OwnPin() {
   return <View style={styles.own} />;
 }
 
-/** Clusters of courts are square and those that include a player are round. */
-export function ClusterPin({ count, hasPlayers }: { count: number; hasPlayers: boolean }) {
+function CountLabel({ count, variant }: { count: number; variant: 'strong' | 'label' }) {
+  return (
+    <Text variant={variant} color="page" allowFontScaling={false} numberOfLines={1}>
+      {count}
+    </Text>
+  );
+}
+
+/** Players are counted in a circle and courts in a square. */
+export function ClusterPin({
+  playerCount,
+  courtCount,
+}: {
+  playerCount: number;
+  courtCount: number;
+}) {
+  const hasPlayers = playerCount > 0;
   return (
     <PinTarget>
-      <View style={[styles.cluster, hasPlayers && styles.playerCluster]}>
-        <Text variant="strong" color="page" allowFontScaling={false}>
-          {count}
-        </Text>
-      </View>
+      {hasPlayers && (
+        <View style={[styles.cluster, styles.playerCluster]}>
+          <CountLabel count={playerCount} variant="strong" />
+        </View>
+      )}
+      {courtCount > 0 && (
+        <View style={hasPlayers ? styles.courtBadge : styles.cluster}>
+          <CountLabel count={courtCount} variant={hasPlayers ? 'label' : 'strong'} />
+        </View>
+      )}
     </PinTarget>
   );
 }
@@ -59,6 +79,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
+    backgroundColor: colors.ball,
+  },
+  courtBadge: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 3,
     backgroundColor: colors.ball,
   },
   playerCluster: { minWidth: 36, height: 36, borderRadius: 18, backgroundColor: colors.action },
