@@ -89,4 +89,5 @@ export default defineConfig(
     },
   },
   { files: UNTYPED_FILES, extends: [typescript.configs.disableTypeChecked] },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

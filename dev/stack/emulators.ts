@@ -81,6 +81,9 @@ export async function startEmulators(
 /** The emulator starts a process per overlapping trigger, so bulk writes run with triggers off. */
 export async function runWithoutTriggers(task: () => Promise<void>): Promise<void> {
   await fetch(`${getLocalUrl('hub')}/functions/disableBackgroundTriggers`, { method: 'PUT' });
-  await task();
-  await fetch(`${getLocalUrl('hub')}/functions/enableBackgroundTriggers`, { method: 'PUT' });
+  try {
+    await task();
+  } finally {
+    await fetch(`${getLocalUrl('hub')}/functions/enableBackgroundTriggers`, { method: 'PUT' });
+  }
 }

@@ -3,7 +3,7 @@ import { omitBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { executeAction } from '../../functions/src/api/gate';
-import { consumeRateLimit } from '../../functions/src/platform/rateLimit';
+import { getRateCounter } from '../../functions/src/platform/rateLimit';
 import {
   createAccount,
   createPlayer,
@@ -128,7 +128,7 @@ test('input over the size limit is refused', async () => {
 test('the read limit is counted per caller and per window', async () => {
   const { maxCalls, windowMs } = RATE_LIMITS.read;
   const consumeAt = (caller, timeMs) =>
-    consumeRateLimit([caller], RATE_LIMITS.read, new Date(timeMs));
+    getRateCounter([caller], RATE_LIMITS.read, new Date(timeMs)).admitCall();
   for (let callIndex = 0; callIndex < maxCalls; callIndex++)
     expect(await consumeAt('first', 0)).toBe(true);
   expect([
@@ -136,6 +136,17 @@ test('the read limit is counted per caller and per window', async () => {
     await consumeAt('second', 0),
     await consumeAt('first', windowMs),
   ]).toEqual([false, true, true]);
+});
+
+test('a burst of concurrent calls cannot exceed a limit', async () => {
+  const counter = getRateCounter(['burst'], { maxCalls: 2, windowMs: HOUR_MS }, new Date());
+  expect(await Promise.all([1, 2, 3].map(() => counter.admitCall()))).toEqual([true, true, false]);
+});
+
+test('calls that another instance stored count towards a limit', async () => {
+  const counter = getRateCounter(['stored'], { maxCalls: 1, windowMs: HOUR_MS }, new Date());
+  await counter.storeCall();
+  expect(await counter.admitCall()).toBe(false);
 });
 
 test('a signed-out caller is refused past the rate limit, until the next window', async () => {

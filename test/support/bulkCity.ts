@@ -3,7 +3,7 @@ import { chunk, range } from 'es-toolkit';
 import { createRandom } from '../../dev/random';
 import { getRelativeDate, SAMPLE_CITY } from '../../dev/sampleCity/setting';
 import { createActor, createFriendship, playConfirmedGame } from './actions';
-import { courts, saveCourt } from '../../functions/src/courts/store';
+import { saveCourt } from '../../functions/src/courts/store';
 import { addMember } from '../../functions/src/groups/membership';
 import { getMessages } from '../../functions/src/groups/store';
 import { skills } from '../../functions/src/matchmaking/skills';

@@ -1,7 +1,7 @@
 import { addMilliseconds, DAY_MS, HOUR_MS, type RateLimit } from '@jabstep/shared';
 import type { Handler } from '../api/context';
 import { enqueueMail } from '../mail/outbox';
-import { consumeRateLimit } from '../platform/rateLimit';
+import { getRateCounter } from '../platform/rateLimit';
 import { adminAuth, findUser } from './users';
 
 const RESET_LINK_LIFETIME_MS = HOUR_MS;
@@ -33,7 +33,9 @@ export const sendVerificationMail: Handler<'sendVerificationMail'> = async (
 
 /** The response is the same for known, unknown and rate-limited addresses. */
 export const requestPasswordReset: Handler<'requestPasswordReset'> = async ({ email }, { now }) => {
-  if (!(await consumeRateLimit(['passwordReset', email], RESET_LIMIT_PER_ADDRESS, now))) return;
+  const rateCounter = getRateCounter(['passwordReset', email], RESET_LIMIT_PER_ADDRESS, now);
+  if (!(await rateCounter.admitCall())) return;
+  await rateCounter.storeCall();
   const user = await findUser({ email });
   if (!user) return;
   await enqueueMail(

@@ -10,7 +10,7 @@ import { isPlainObject, pick } from 'es-toolkit';
 import { ValidationError } from 'yup';
 import { moderators } from '../moderation/moderators';
 import { readDocument } from '../platform/firestore';
-import { consumeRateLimit } from '../platform/rateLimit';
+import { getRateCounter } from '../platform/rateLimit';
 import { Refusal } from '../platform/refusal';
 import { loadViewer } from '../privacy/viewer';
 import type { Account, ContextByAccess } from './context';
@@ -74,12 +74,13 @@ export async function executeAction(
   const isPublic = definition.access === 'public';
   if (!isPublic && !account) throw new Refusal('unauthenticated');
 
+  const rateCounter = getRateCounter(
+    [account?.uid ?? ipAddress, actionName],
+    RATE_LIMITS[definition.rateLimit],
+    now,
+  );
   const [isWithinLimit, context] = await Promise.all([
-    consumeRateLimit(
-      [account?.uid ?? ipAddress, actionName],
-      RATE_LIMITS[definition.rateLimit],
-      now,
-    ),
+    rateCounter.admitCall(),
     account && !isPublic ? authorize(definition, account, now) : { now },
   ]);
   if (!isWithinLimit) throw new Refusal('rate_limited');
@@ -87,5 +88,6 @@ export async function executeAction(
 
   // TypeScript cannot correlate the handler with its input and context through a union of names.
   const handler = HANDLERS[actionName] as (input: unknown, context: unknown) => Promise<unknown>;
-  return (await handler(input, context)) ?? {};
+  const [result] = await Promise.all([handler(input, context), rateCounter.storeCall()]);
+  return result ?? {};
 }

@@ -6,34 +6,41 @@ const rateCounters = getCollection<{ id: string; callCount: number; expiresAt: D
   'rateCounters',
 );
 
-let instanceWindow = { index: 0, callCountsById: new Map<string, number>() };
+/** This instance's counts, for the current window of each window length. */
+const windowsByLengthMs = new Map<number, { index: number; callCountsById: Map<string, number> }>();
 
-function incrementInstanceCounter(id: string, windowIndex: number): number {
-  if (instanceWindow.index !== windowIndex)
-    instanceWindow = { index: windowIndex, callCountsById: new Map() };
-  const callCount = (instanceWindow.callCountsById.get(id) ?? 0) + 1;
-  instanceWindow.callCountsById.set(id, callCount);
+function incrementInstanceCount(id: string, windowMs: number, windowIndex: number): number {
+  let window = windowsByLengthMs.get(windowMs);
+  if (window?.index !== windowIndex) {
+    window = { index: windowIndex, callCountsById: new Map() };
+    windowsByLengthMs.set(windowMs, window);
+  }
+  const callCount = (window.callCountsById.get(id) ?? 0) + 1;
+  window.callCountsById.set(id, callCount);
   return callCount;
 }
 
-/** Incrementing before reading keeps concurrent calls from exceeding a limit, without a lock. */
-async function incrementSharedCounter(id: string, expiresAt: Date): Promise<number> {
-  await rateCounters
-    .doc(id)
-    .set({ callCount: FieldValue.increment(1), expiresAt }, { merge: true });
-  return (await readDocument(rateCounters.doc(id)))?.callCount ?? 0;
-}
-
-/** Counts one call against `key` in a fixed window and returns whether it is within `limit`. */
-export async function consumeRateLimit(
+/** The counter of `key` in the fixed window that contains `now`. */
+export function getRateCounter(
   key: string[],
-  limit: RateLimit,
+  { maxCalls, windowMs, isPerInstance }: RateLimit,
   now: Date,
-): Promise<boolean> {
-  const windowIndex = Math.floor(now.getTime() / limit.windowMs);
-  const id = deriveId(...key, String(windowIndex));
-  const callCount = limit.isPerInstance
-    ? incrementInstanceCounter(id, windowIndex)
-    : await incrementSharedCounter(id, new Date((windowIndex + 1) * limit.windowMs));
-  return callCount <= limit.maxCalls;
+) {
+  const windowIndex = Math.floor(now.getTime() / windowMs);
+  const reference = rateCounters.doc(deriveId(...key, String(windowIndex)));
+  return {
+    /** The in-memory count stops a burst whose calls are not stored yet. */
+    async admitCall(): Promise<boolean> {
+      if (incrementInstanceCount(reference.id, windowMs, windowIndex) > maxCalls) return false;
+      if (isPerInstance) return true;
+      return ((await readDocument(reference))?.callCount ?? 0) < maxCalls;
+    },
+
+    /** Shares an admitted call with other instances. It can run alongside the call's own work. */
+    async storeCall(): Promise<void> {
+      if (isPerInstance) return;
+      const expiresAt = new Date((windowIndex + 1) * windowMs);
+      await reference.set({ callCount: FieldValue.increment(1), expiresAt }, { merge: true });
+    },
+  };
 }

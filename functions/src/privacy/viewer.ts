@@ -1,13 +1,18 @@
 import type { Player } from '@jabstep/shared';
-import { getCollection, readDocument } from '../platform/firestore';
+import { database, getCollection } from '../platform/firestore';
 import type { Transaction } from '../platform/transaction';
 import { players } from '../players/store';
+
+interface BlockList {
+  id: string;
+  playerIds: string[];
+}
 
 /**
  * Per player, everyone whom they block or are blocked by. Server-only, because a player must not
  * learn who blocked them. It lets the visibility policy run on one read.
  */
-export const blockLists = getCollection<{ id: string; playerIds: string[] }>('blockLists');
+export const blockLists = getCollection<BlockList>('blockLists');
 
 /** A player with everything that the visibility policy needs to know about them. */
 export interface Viewer extends Player {
@@ -15,10 +20,8 @@ export interface Viewer extends Player {
 }
 
 export async function loadViewer(playerId: string): Promise<Viewer | undefined> {
-  const [player, blockList] = await Promise.all([
-    readDocument(players.doc(playerId)),
-    readDocument(blockLists.doc(playerId)),
-  ]);
+  const snapshots = await database.getAll(players.doc(playerId), blockLists.doc(playerId));
+  const [player, blockList] = snapshots.map((snapshot) => snapshot.data()) as [Player?, BlockList?];
   return player && { ...player, blockedIds: new Set(blockList?.playerIds) };
 }
 

@@ -13,7 +13,7 @@ export type AccessLevel = 'public' | 'account' | 'player' | 'moderator';
 export interface RateLimit {
   maxCalls: number;
   windowMs: number;
-  /** Counted in each server instance's memory, so that a call costs no Firestore write. */
+  /** Counted only in each server instance's memory, so that a call costs no Firestore write. */
   isPerInstance?: boolean;
 }
 
