@@ -9,10 +9,13 @@ await runSupervised('test', async (supervisor) => {
   await runTool('vitest', ['run', '--project', 'unit']);
   await startBackend(supervisor);
   await clearRuleCoverage();
-  await runTool('vitest', ['run', '--project', 'server']);
+  // The server suite mostly waits on the emulator, which leaves time for the web exports.
+  await Promise.all([
+    runTool('vitest', ['run', '--project', 'server']),
+    startWebClients(supervisor),
+  ]);
   await assertEveryRuleEvaluated();
   await runTool('jest', []);
-  await startWebClients(supervisor);
   await runTool('playwright', ['test', '--project', 'screens', '--project', 'journeys']);
   await assertIndexesCoverQueries();
 });

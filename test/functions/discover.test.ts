@@ -165,6 +165,16 @@ test('a cursor does not reveal the player on whom the page ended', async () => {
   expect(Buffer.from(nextCursor, 'base64url').toString()).not.toContain('player-');
 });
 
+test('a page says when only courts remain', async () => {
+  const player = await createPlayer();
+  const location = { lat: 52.52, lng: 13.4 };
+  for (let index = 0; index < 21; index++) await addCourt(player, location);
+  expect((await player.call('discover', { ...location, radiusKm: 1 })).hasMore).toEqual({
+    players: false,
+    courts: true,
+  });
+});
+
 test('court search lists matches in the home city first', async () => {
   const player = await createPlayer();
   const distantId = await addCourt(player, { name: 'A Cage', city: 'Elsewhere' });

@@ -6,7 +6,7 @@ import { sendGameReminders } from '../../functions/src/games/reminders';
 import { retryUndeliveredMail } from '../../functions/src/mail/outbox';
 import { unsubscribeFromReminders } from '../../functions/src/notifications/reminderSubscription';
 import { addHoursToNow, createPlayer, createPlayers, logGame, runJob } from '../support/actions';
-import { clearDatabase } from '../support/database';
+import { clearDatabase, readCollection } from '../support/database';
 import { readMail } from '../support/mail';
 
 beforeEach(clearDatabase);
@@ -44,6 +44,14 @@ test('mail that a dead server did not take goes out later, once', async () => {
   await runJob(retryUndeliveredMail, addHoursToNow(0.1));
   await runJob(retryUndeliveredMail, addHoursToNow(0.5));
   expect(await readMail(player.email)).toMatchObject([{ subject: 'Reset your password' }]);
+});
+
+test('one address gets at most five reset mails an hour', async () => {
+  const player = await createPlayer();
+  const now = new Date();
+  for (let callIndex = 0; callIndex < 6; callIndex++)
+    await player.call('requestPasswordReset', { email: player.email }, now);
+  expect(await readCollection('mailOutbox')).toHaveLength(5);
 });
 
 test('a reset mail is dropped once its link has expired', async () => {

@@ -1,3 +1,4 @@
+import { chunk, partition } from 'es-toolkit';
 import { TEST_LOGINS } from '../../dev/logins';
 import { SAMPLE_CITY } from '../../dev/sampleCity/setting';
 import {
@@ -7,10 +8,17 @@ import {
   expectTexts,
   findControl,
   performSteps,
+  tapControls,
   test,
   waitForActions,
 } from '../support/browser';
 import { SCENARIOS } from './scenarios';
+
+const SCENARIOS_PER_PAGE = 10;
+
+function isLargeTextRun() {
+  return test.info().project.name === 'screens-large-text';
+}
 
 /** Approximates a phone's 200% text setting, with the caps that the Text component applies. */
 function enlargeText(page) {
@@ -38,18 +46,46 @@ function enlargeText(page) {
   });
 }
 
-for (const { name, login, steps, text } of SCENARIOS) {
-  test(`screen ${name} renders accessibly`, async ({ openApp }, { project }) => {
+async function captureScenario(page, { name, steps, text }) {
+  await performSteps(page, steps);
+  await expectTexts(page, text);
+  await waitForActions(page);
+  await expect(findControl(page, 'Loading')).toHaveCount(0);
+  if (isLargeTextRun()) await enlargeText(page);
+  await captureScreen(page, name);
+}
+
+async function returnHome(page) {
+  // Enlarged text cannot be undone in place.
+  if (isLargeTextRun()) return page.reload();
+  await expect(async () => {
+    await tapControls(page, /^(Close|Back|Home)$/);
+    if (await findControl(page, 'Discard').isVisible()) await tapControls(page, 'Discard');
+    expect(await findControl(page, 'QR code').isVisible()).toBe(true);
+  }).toPass({ intervals: [50], timeout: 30_000 });
+}
+
+// Starting the app costs more than most scenarios, so those of the main login share a page.
+const [sharedScenarios, separateScenarios] = partition(
+  SCENARIOS,
+  ({ login }) => login === 'regular',
+);
+
+for (const scenarios of [
+  ...chunk(sharedScenarios, SCENARIOS_PER_PAGE),
+  ...chunk(separateScenarios, 1),
+]) {
+  const [{ login }] = scenarios;
+  test(`renders accessibly: ${scenarios.map(({ name }) => name).join(', ')}`, async ({
+    openApp,
+  }) => {
     const page = await openApp(
       login && { email: TEST_LOGINS[login] },
       login === 'regular' ? createLocationOptions(SAMPLE_CITY.center) : {},
     );
-    await performSteps(page, steps);
-
-    await expectTexts(page, text);
-    await waitForActions(page);
-    await expect(findControl(page, 'Loading')).toHaveCount(0);
-    if (project.name === 'screens-large-text') await enlargeText(page);
-    await captureScreen(page, name);
+    for (const [index, scenario] of scenarios.entries()) {
+      if (index > 0) await returnHome(page);
+      await test.step(scenario.name, () => captureScenario(page, scenario));
+    }
   });
 }

@@ -24,6 +24,7 @@ export const discoverHomeCity: Handler<'discoverHomeCity'> = async (input, { vie
     players: await describeDiscoveredPlayers(viewer, listedPlayers, null),
     courts,
     courtPins: [],
+    hasMore: { players: nextCursor !== null, courts: false },
     nextCursor,
   };
 };

@@ -65,6 +65,7 @@ export const discover: Handler<'discover'> = async (input, { viewer }) => {
     courtPins: cursor
       ? []
       : pins.slice(0, MAX_COURT_PINS).map(({ id, lat, lng }) => ({ id, lat, lng })),
+    hasMore: { players: nextPosition.player !== null, courts: nextPosition.court !== null },
     nextCursor: nextPosition.player || nextPosition.court ? encodeCursor(nextPosition) : null,
   };
 };

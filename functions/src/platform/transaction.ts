@@ -107,11 +107,15 @@ export function runTransaction<Result>(
 export async function updateEachResult<Data extends Identified>(
   query: Query<Data>,
   update: (transaction: Transaction, data: Data) => Promise<void> | void,
+  listPrefetchedReferences: (data: Data) => DocumentReference[] = () => [],
 ): Promise<void> {
   for await (const snapshots of scanQuery(query)) {
     const references = snapshots.map(({ ref }) => ref);
     await runTransaction(async (transaction) => {
-      await transaction.prefetch(references);
+      await transaction.prefetch([
+        ...references,
+        ...snapshots.flatMap((snapshot) => listPrefetchedReferences(snapshot.data())),
+      ]);
       for (const reference of references) {
         const data = await transaction.get(reference);
         if (data) await update(transaction, data);

@@ -2,6 +2,7 @@ import type { Player, Serialized } from '@jabstep/shared';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForgetAccount } from '../features/account/useForgetAccount';
+import { useLatestGames } from '../features/games/gamesApi';
 import { AppLock } from '../features/lock/AppLock';
 import { useLiveDocument } from '../lib/data/live';
 import { OwnPlayerContext, useSession } from '../lib/session';
@@ -15,6 +16,8 @@ function selectStage(player: Serialized<Player> | null | undefined): Stage {
 
 export function PlayerRouter() {
   const { data: player } = useLiveDocument<Player>(`players/${useSession().uid}`);
+  // Subscribing alongside the player saves Home a round trip at first sign-in.
+  useLatestGames();
   const isRestoring = useIsRestoring();
   const forgetAccount = useForgetAccount();
   const isDeleted = player?.status === 'deleted';

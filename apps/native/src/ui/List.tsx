@@ -74,6 +74,8 @@ interface PagedListProps<Page, Item> extends Pick<
   'getItems' | 'renderItem' | 'header' | 'empty'
 > {
   query: UseInfiniteQueryResult<InfiniteData<Page>>;
+  /** Overrides the query's value if its later pages would add nothing to this list. */
+  hasNextPage?: boolean;
 }
 
 /** Joins pages. An item that moved between two page reads appears once. */
@@ -88,9 +90,10 @@ export function PagedList<Page, Item extends { id: string }>({
   query,
   getItems,
   empty,
+  hasNextPage = query.hasNextPage,
   ...listProps
 }: PagedListProps<Page, Item>) {
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const { data, isFetching, isError, fetchNextPage } = query;
   const items = flattenPages(data, getItems);
   const canLoadMore = hasNextPage && !isFetching && !isError;
 

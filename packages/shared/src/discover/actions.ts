@@ -42,6 +42,8 @@ export interface DiscoverPage extends PageInfo {
   courts: NearbyCourt[];
   /** Positions of all courts in range, for the map. Filled on the first page only. */
   courtPins: CourtPin[];
+  /** One cursor advances both lists, so this says which of them it can still extend. */
+  hasMore: { players: boolean; courts: boolean };
 }
 
 export const discoverActions = {

@@ -10,7 +10,7 @@ import {
 import { scheduleMatches } from './slots';
 
 export const LADDER_REACH = 3;
-export const LADDER_CHALLENGE_LIFETIME_MS = WEEK_MS;
+const LADDER_CHALLENGE_LIFETIME_MS = WEEK_MS;
 /** Bounds the size of a ladder, which has no last match. Entries keep the all-time totals. */
 export const MAX_LADDER_RESULTS = 200;
 

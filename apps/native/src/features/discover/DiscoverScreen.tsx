@@ -99,6 +99,7 @@ export function DiscoverScreen() {
     >
       <PagedList
         query={query}
+        hasNextPage={query.data?.pages.at(-1)?.hasMore[list]}
         getItems={(page): (DiscoveredPlayer | NearbyCourt)[] => page[list]}
         renderItem={(item) =>
           'winChance' in item ? (
