@@ -54,7 +54,8 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
-      allow read: if isModerator();
+      // A reported player never learns who reported them, even if they are a moderator.
+      allow read: if isModerator() && resource.data.targetPlayerId != request.auth.uid;
     }
 
     match /holdReviews/{playerId} {

@@ -94,6 +94,28 @@ describe('a moderator who is part of a case', () => {
     );
   });
 
+  test('cannot open a report about them', async () => {
+    const caseId = await fileReport(other, party);
+    expect(await getRefusalReason(party.call('getCase', { kind: 'report', caseId }))).toBe(
+      'conflict_of_interest',
+    );
+  });
+
+  test.each(['getConductRecord', 'listAuditLog'])(
+    'does not learn their reporter from %s',
+    async (action) => {
+      const reporter = await createPlayer();
+      await moderator.decide('resolveReport', {
+        reportId: await fileReport(reporter, party),
+        outcome: 'dismissed',
+      });
+      const readAs = async (actor) =>
+        JSON.stringify(await actor.call(action, { playerId: party.id }));
+      expect(await readAs(moderator)).toContain(reporter.id);
+      expect(await readAs(party)).not.toContain(reporter.id);
+    },
+  );
+
   test('is told so by getCase', async () => {
     const caseId = await disputeNewGame(other, party);
     expect((await party.call('getCase', { kind: 'dispute', caseId })).hasConflict).toBe(true);

@@ -32,6 +32,7 @@ const UNLISTABLE_PATHS = [
   'games',
   'runHeadcounts',
   'moderators',
+  'reports',
 ];
 
 /** Collected from the server's source, so that a new collection is tested without being listed. */
@@ -101,6 +102,7 @@ describe.each(listCollectionPaths())('%s', (pathTemplate) => {
       playerIds: [id],
       reporterId: id,
       authorId: id,
+      targetPlayerId: id,
       hostId: id,
       groupId: null,
       role: 'admin',

@@ -98,8 +98,11 @@ export const getCase: Handler<'getCase'> = async ({ kind, caseId }, { moderatorI
   const storedCase = await CASE_READERS[kind](caseId);
   if (!storedCase) throw new Refusal('case_not_found');
   const { evidence, isOpen, playerIds } = storedCase;
+  if (kind === 'report' && playerIds[0] === moderatorId) throw new Refusal('conflict_of_interest');
   const [parties, otherPlayers, decision] = await Promise.all([
-    Promise.all(playerIds.slice(0, MAX_PARTY_RECORDS).map(readConductRecord)),
+    Promise.all(
+      playerIds.slice(0, MAX_PARTY_RECORDS).map((id) => readConductRecord(id, moderatorId)),
+    ),
     readPlayerSummaries(playerIds.slice(MAX_PARTY_RECORDS)),
     isOpen ? null : readLatestDecision(kind, caseId),
   ]);

@@ -39,10 +39,17 @@ export async function loadAuditLogItems(entries: AuditEntry[]): Promise<AuditLog
   });
 }
 
-export const listAuditLog: Handler<'listAuditLog'> = async ({ playerId, cursor }) => {
+export const listAuditLog: Handler<'listAuditLog'> = async (
+  { playerId, cursor },
+  { moderatorId },
+) => {
   const query = playerId ? queryAuditEntries(playerId) : auditLog;
   const { items, nextCursor } = await readNewestPage(query, cursor);
-  return { entries: await loadAuditLogItems(items), nextCursor };
+  // An entry for a report lists the reported player first, and then those who reported them.
+  const visibleItems = items.filter(
+    ({ action, playerIds }) => !action.startsWith('report_') || playerIds[0] !== moderatorId,
+  );
+  return { entries: await loadAuditLogItems(visibleItems), nextCursor };
 };
 
 export const listCrashReports: Handler<'listCrashReports'> = async ({ cursor }) => {

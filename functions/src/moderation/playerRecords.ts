@@ -25,7 +25,10 @@ import { loadGameConverter, loadReportConverter, summarizePlayer } from './views
 const RECENT_CASE_COUNT = 5;
 const MAX_CODE_POINT = '\u{10FFFF}';
 
-export async function readConductRecord(playerId: string): Promise<ConductRecord> {
+export async function readConductRecord(
+  playerId: string,
+  moderatorId: string,
+): Promise<ConductRecord> {
   const disputeQuery = queryPlayerGames(playerId)
     .where('disputedAt', '>', new Date(0))
     .orderBy('disputedAt', 'desc');
@@ -47,7 +50,8 @@ export async function readConductRecord(playerId: string): Promise<ConductRecord
     disputeCount,
     disputes: recentDisputes.map(convertGame),
     reportCount,
-    reports: recentReports.map(convertReport),
+    // A moderator must not learn who reported them.
+    reports: playerId === moderatorId ? [] : recentReports.map(convertReport),
   };
 }
 
@@ -85,8 +89,8 @@ export const getPlayerSummaries: Handler<'getPlayerSummaries'> = async ({ player
   players: await readPlayerSummaries(playerIds),
 });
 
-export const getConductRecord: Handler<'getConductRecord'> = ({ playerId }) =>
-  readConductRecord(playerId);
+export const getConductRecord: Handler<'getConductRecord'> = ({ playerId }, { moderatorId }) =>
+  readConductRecord(playerId, moderatorId);
 
 export const listGamesForReview: Handler<'listGamesForReview'> = async ({
   playerId,

@@ -22,7 +22,7 @@ export const RATE_LIMITS = {
   read: { maxCalls: 600, windowMs: 10 * MINUTE_MS, isPerInstance: true },
   frequentWrite: { maxCalls: 300, windowMs: 10 * MINUTE_MS },
   write: { maxCalls: 120, windowMs: HOUR_MS },
-  rareWrite: { maxCalls: 30, windowMs: DAY_MS },
+  rareWrite: { maxCalls: 60, windowMs: DAY_MS },
   expensive: { maxCalls: 10, windowMs: HOUR_MS },
 } as const satisfies Record<string, RateLimit>;
 

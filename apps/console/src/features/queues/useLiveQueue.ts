@@ -6,6 +6,7 @@ import {
   limit,
   onSnapshot,
   query,
+  where,
   type Query,
 } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
@@ -25,7 +26,12 @@ export interface LiveQueue {
 
 function buildQueueQuery(kind: CaseKind): Query {
   const { collectionPath, constraints } = QUEUES[kind];
-  return query(collection(getFirebaseClients().firestore, collectionPath), ...constraints);
+  const { firestore, auth } = getFirebaseClients();
+  const openCases = query(collection(firestore, collectionPath), ...constraints);
+  // The rules refuse a query that could return a report about the moderator.
+  return kind === 'report'
+    ? query(openCases, where('targetPlayerId', '!=', auth.currentUser?.uid ?? ''))
+    : openCases;
 }
 
 /** The listener sees only its window, so a longer queue is counted by a polled aggregation. */

@@ -73,7 +73,11 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
     async callAction<Name extends ActionName>(action: Name, input: ActionInput<Name>) {
       // If a token refresh fails, the SDK calls without a token, which would look like a sign-out.
       await auth.authStateReady();
-      await auth.currentUser?.getIdToken();
+      const caller = auth.currentUser;
+      await caller?.getIdToken();
+      // A slow refresh can outlast a sign-out, and the call must not go out as the next account.
+      if (auth.currentUser?.uid !== caller?.uid)
+        throw new Error(`The account changed before action=${action} was sent`);
       // Serializing drops `undefined` fields, which the SDK would send as `null`.
       const { data } = await callApi({ action, input: serializeDates<unknown>(input) });
       return data as ActionResult<Name>;
